@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import moment from 'moment-timezone';
+import { expect, test } from 'vitest';
+import { dayGrouper, rangeSpan } from './days';
+import { DAY_MS, HOUR_MS } from './limits';
+
+const ZONE = 'Europe/Zagreb';
+const at = (wallClock) => moment.tz(wallClock, ZONE).valueOf();
+const shown = (time) => moment.tz(time, ZONE).format('ddd D HH:mm');
+const anyTime = fc.integer({ min: at('2027-01-01'), max: at('2030-01-01') });
+
+test.each([
+  ['2027-06-09 12:00', 'today', 'Wed 9 12:00', 'Thu 10 05:00'],
+  ['2027-06-12 00:30', 'today', 'Sat 12 00:30', 'Sun 13 05:00'],
+  ['2027-06-09 12:00', 'next7', 'Wed 9 12:00', 'Wed 16 05:00'],
+  ['2027-06-09 12:00', 'weekend', 'Fri 11 17:00', 'Mon 14 05:00'],
+  ['2027-06-13 22:00', 'weekend', 'Sun 13 22:00', 'Mon 14 05:00'],
+  ['2027-06-14 04:59', 'weekend', 'Mon 14 04:59', 'Mon 14 05:00'],
+  ['2027-06-14 05:00', 'weekend', 'Fri 18 17:00', 'Mon 21 05:00'],
+  ['2027-03-27 02:30', 'today', 'Sat 27 02:30', 'Sun 28 05:00'],
+  ['2027-10-27 12:00', 'weekend', 'Fri 29 17:00', 'Mon 1 05:00'],
+])('at %s, %s runs from %s to %s', (now, range, from, to) => {
+  const span = rangeSpan(range, at(now), ZONE);
+  expect([shown(span.from), shown(span.to)]).toEqual([from, to]);
+});
+
+test.each([
+  ['2027-06-11 23:30', '2027-06-12 00:30', 'today'],
+  ['2027-06-11 23:30', '2027-06-08 18:00', 'today'],
+  ['2027-06-11 23:30', '2027-06-12 05:00', 'tomorrow'],
+  ['2027-06-11 23:30', '2027-06-14 04:00', 'thisWeek'],
+  ['2027-06-11 23:30', '2027-06-14 05:00', 'later'],
+  ['2027-06-13 12:00', '2027-06-14 20:00', 'tomorrow'],
+  ['2027-06-13 12:00', '2027-06-15 20:00', 'later'],
+  ['2027-06-14 12:00', '2027-06-20 20:00', 'thisWeek'],
+])('at %s, a start at %s is under %s', (now, start, group) => {
+  expect(dayGrouper(at(now), ZONE)(at(start))).toBe(group);
+});
+
+test('every span starts no earlier than now, is not empty, and ends at 05:00 within eight days', () => {
+  fc.assert(
+    fc.property(anyTime, fc.constantFrom('today', 'weekend', 'next7'), (now, range) => {
+      const { from, to } = rangeSpan(range, now, ZONE);
+      expect(now <= from && from < to && to < now + 8 * DAY_MS).toBe(true);
+      expect(moment.tz(to, ZONE).format('HH:mm:ss.SSS')).toBe('05:00:00.000');
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('groups follow start order, and Today agrees with the Today filter', () => {
+  const order = ['today', 'tomorrow', 'thisWeek', 'later'];
+  const hours = fc.integer({ min: -48, max: 240 });
+  fc.assert(
+    fc.property(anyTime, hours, fc.nat(100), (now, ahead, gap) => {
+      const groupOf = dayGrouper(now, ZONE);
+      const start = now + ahead * HOUR_MS;
+      expect(order.indexOf(groupOf(start))).toBeLessThanOrEqual(
+        order.indexOf(groupOf(start + gap * HOUR_MS)),
+      );
+      expect(groupOf(start) === 'today').toBe(start < rangeSpan('today', now, ZONE).to);
+    }),
+    { seed: 2, numRuns: 1000 },
+  );
+});

@@ -1,0 +1,45 @@
+import moment from 'moment-timezone';
+import type { DateRange } from './types';
+
+/** A day of going out ends in the small hours, so a 00:30 party is tonight. */
+const DAY_END_HOUR = 5;
+const WEEKEND_START_HOUR = 17;
+const DAYS_FROM_FRIDAY_TO_MONDAY = 3;
+
+/** Epoch milliseconds. `to` is excluded, and null when the span has no end. */
+export type Span = { from: number; to: number | null };
+
+export type DayGroup = 'today' | 'tomorrow' | 'thisWeek' | 'later';
+
+const dayEnd = (today: moment.Moment, daysAhead: number): moment.Moment =>
+  today.clone().add(daysAhead, 'days').hour(DAY_END_HOUR).startOf('hour');
+
+const daysToNextMonday = (today: moment.Moment): number => 8 - today.isoWeekday();
+
+function weekend(today: moment.Moment): Span {
+  const isSundayNight = today.isoWeekday() === 1 && today.hour() < DAY_END_HOUR;
+  const end = dayEnd(today, isSundayNight ? 0 : daysToNextMonday(today));
+  const start = end.clone().subtract(DAYS_FROM_FRIDAY_TO_MONDAY, 'days').hour(WEEKEND_START_HOUR);
+  return { from: Math.max(start.valueOf(), today.valueOf()), to: end.valueOf() };
+}
+
+export function rangeSpan(range: DateRange, now: number, timezone: string): Span {
+  if (range === 'all') return { from: now, to: null };
+  const today = moment.tz(now, timezone);
+  if (range === 'weekend') return weekend(today);
+  return { from: now, to: dayEnd(today, range === 'today' ? 1 : 7).valueOf() };
+}
+
+/** Gives the function that files a start time under its group; a running event is today's. */
+export function dayGrouper(now: number, timezone: string): (start: number) => DayGroup {
+  const today = moment.tz(now, timezone);
+  const groupEnds: [DayGroup, number][] = [
+    ['today', dayEnd(today, 1).valueOf()],
+    ['tomorrow', dayEnd(today, 2).valueOf()],
+    ['thisWeek', dayEnd(today, daysToNextMonday(today)).valueOf()],
+  ];
+  return (start) => groupEnds.find(([, end]) => start < end)?.[0] ?? 'later';
+}
+
+export const hasEnded = (event: { ends_at: string }, now: number): boolean =>
+  Date.parse(event.ends_at) < now;

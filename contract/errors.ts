@@ -1,0 +1,63 @@
+import { limits, textLimits, type TextLimit } from './limits';
+
+export const errorStatus = {
+  bad_request: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  https_required: 403,
+  not_found: 404,
+  already_organizer: 409,
+  event_cancelled: 409,
+  event_ended: 409,
+  event_has_saves: 409,
+  event_not_published: 409,
+  too_large: 413,
+  invalid_fields: 422,
+  rate_limited: 429,
+  internal: 500,
+  database_unavailable: 503,
+  geocoder_unavailable: 503,
+  mail_unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof errorStatus;
+
+export type FieldCode =
+  | 'required'
+  | 'invalid'
+  | 'too_short'
+  | 'too_long'
+  | 'out_of_range'
+  | 'not_email'
+  | 'not_code'
+  | 'wrong_code'
+  | 'not_https'
+  | 'not_time'
+  | 'in_past'
+  | 'too_far_ahead'
+  | 'before_start'
+  | 'lasts_too_long'
+  | 'address_not_found'
+  | 'choose_city'
+  | 'unknown_city'
+  | 'not_your_upload'
+  | 'not_an_image'
+  | 'too_many_pixels';
+
+export type FieldErrors = Record<string, FieldCode>;
+
+export type ErrorBody = { code: ErrorCode; message: string; fields?: FieldErrors };
+
+/** The number that a field error's wording should name, if it has one. */
+export function limitBehind(field: string, code: string): number | undefined {
+  const length = (textLimits as Record<string, TextLimit | undefined>)[field];
+  const limitByCode: Record<string, number | undefined> = {
+    too_short: length?.min,
+    too_long: length?.max,
+    out_of_range: limits.pageItems,
+    not_code: limits.codeDigits,
+    too_far_ahead: limits.startYearsAhead,
+    lasts_too_long: limits.eventDays,
+    too_many_pixels: limits.uploadMegapixels,
+  };
+  return limitByCode[code];
+}

@@ -1,0 +1,79 @@
+import moment from 'moment-timezone';
+import { object, type InferType } from 'yup';
+import type { FieldErrors } from './errors';
+import {
+  atLeast,
+  check,
+  httpsLink,
+  line,
+  oneOf,
+  paragraphs,
+  required,
+  text,
+  time,
+  type Checked,
+} from './fields';
+import { DAY_MS, limits, textLimits } from './limits';
+import { categories } from './types';
+
+const draftFields = {
+  title: line(textLimits.title),
+  description: paragraphs(textLimits.description),
+  category: oneOf(categories),
+  starts_at: time(),
+  ends_at: time(),
+  venue_name: line(textLimits.venue_name),
+  address: line(textLimits.address),
+  city_id: text(),
+  poster_url: text(),
+  ticket_url: httpsLink(textLimits.ticket_url),
+};
+
+const draftRules = object(draftFields);
+
+const publishRules = object({
+  ...draftFields,
+  title: required(draftFields.title.test(atLeast(textLimits.title))),
+  description: required(draftFields.description.test(atLeast(textLimits.description))),
+  category: required(draftFields.category),
+  starts_at: required(draftFields.starts_at),
+  ends_at: required(draftFields.ends_at),
+  venue_name: required(draftFields.venue_name),
+  address: required(draftFields.address),
+  poster_url: required(draftFields.poster_url),
+});
+
+export type EventInput = InferType<typeof draftRules>;
+
+export type EventCheck = {
+  /** A draft may be incomplete; a public event may not. */
+  as: 'draft' | 'public';
+  now: number;
+  /** A published event may keep this start after it has passed. */
+  publishedStart?: string | null;
+};
+
+export const latestStart = (now: number): number =>
+  moment.utc(now).add(limits.startYearsAhead, 'years').valueOf();
+
+const instant = (value: unknown): number => (typeof value === 'string' ? Date.parse(value) : NaN);
+
+function timeProblems(input: EventInput, { as, now, publishedStart }: EventCheck): FieldErrors {
+  const start = instant(input.starts_at);
+  const end = instant(input.ends_at);
+  const problems: FieldErrors = {};
+
+  if (start > latestStart(now)) problems.starts_at = 'too_far_ahead';
+  if (as === 'draft') return problems;
+
+  if (start <= now && start !== instant(publishedStart)) problems.starts_at = 'in_past';
+  if (end <= start) problems.ends_at = 'before_start';
+  if (end - start > limits.eventDays * DAY_MS) problems.ends_at = 'lasts_too_long';
+  return problems;
+}
+
+export function checkEvent(input: object, how: EventCheck): Checked<EventInput> {
+  const checked = check(how.as === 'draft' ? draftRules : publishRules, input);
+  const fields = { ...timeProblems(input, how), ...checked.fields };
+  return Object.keys(fields).length > 0 ? { fields } : checked;
+}

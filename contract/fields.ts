@@ -1,0 +1,100 @@
+import moment from 'moment-timezone';
+import { mixed, ValidationError, type AnyObjectSchema, type InferType, type Schema } from 'yup';
+import type { FieldCode, FieldErrors } from './errors';
+import type { TextLimit } from './limits';
+
+// Rules are built on `mixed`, because yup's `string` casts numbers, counts UTF-16 units and
+// throws when it trims an object.
+
+/** Null when left blank, undefined when not sent. */
+export type OptionalField<Value> = Schema<Value | null | undefined>;
+
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const ISO_TIME = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+const HTTPS_LINK =
+  /^https:\/\/([^\s/?#@:.\\<>"%[\]^|]+\.)+[^\s/?#@:.\\<>"%[\]^|]+(:\d{1,5})?([/?#]\S*)?$/;
+
+export const isUuid = (value: unknown): value is string =>
+  typeof value === 'string' && UUID.test(value);
+
+export const isIsoTime = (value: unknown): value is string =>
+  typeof value === 'string' && ISO_TIME.test(value) && moment.utc(value, moment.ISO_8601).isValid();
+
+const isText = (value: unknown): value is string =>
+  typeof value === 'string' && !UNSTORABLE.test(value);
+
+const codePoints = (value: string): number => [...value].length;
+const asOneLine = (value: string): string => value.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+const asParagraphs = (value: string): string => value.replace(/\r\n?/g, '\n').trim();
+
+/** A yup test that leaves missing values to `required`. */
+export function rule<Value>(
+  code: FieldCode,
+  holds: (value: Value) => boolean,
+): { name: string; message: string; test: (value: Value | null | undefined) => boolean } {
+  return { name: code, message: code, test: (value) => value == null || holds(value) };
+}
+
+export function text(tidy: (typed: string) => string = asOneLine): OptionalField<string> {
+  return mixed(isText)
+    .transform((value: unknown) => (isText(value) ? tidy(value.normalize('NFC')) || null : value))
+    .typeError('invalid')
+    .nullable();
+}
+
+export const atLeast = ({ min = 1 }: TextLimit): ReturnType<typeof rule<string>> =>
+  rule('too_short', (value: string) => codePoints(value) >= min);
+
+export const atMost = ({ max }: TextLimit): ReturnType<typeof rule<string>> =>
+  rule('too_long', (value: string) => codePoints(value) <= max);
+
+export const line = (limit: TextLimit): OptionalField<string> => text().test(atMost(limit));
+
+export const paragraphs = (limit: TextLimit): OptionalField<string> =>
+  text(asParagraphs).test(atMost(limit));
+
+export function required<Value>(field: OptionalField<Value>): Schema<Value> {
+  return field.defined('required').nonNullable('required') as Schema<Value>;
+}
+
+export function oneOf<Value extends string>(values: readonly Value[]): OptionalField<Value> {
+  return text((typed) => typed.trim().toLowerCase()).test(
+    rule('invalid', (value: string) => (values as readonly string[]).includes(value)),
+  ) as OptionalField<Value>;
+}
+
+export const time = (): OptionalField<string> => text().test(rule('not_time', isIsoTime));
+
+/** People type "entrio.hr/…" or "Https://…"; both mean an https link. */
+function withHttps(typed: string): string {
+  const link = typed.trim().replace(/^https:/i, 'https:');
+  return link === '' || /^[a-z][a-z\d+-]*:/i.test(link) ? link : `https://${link}`;
+}
+
+export const httpsLink = (limit: TextLimit): OptionalField<string> =>
+  text(withHttps)
+    .test(atMost(limit))
+    .test(rule('not_https', (link: string) => HTTPS_LINK.test(link)));
+
+export type Checked<Value> =
+  { value: Value; fields?: undefined } | { value?: undefined; fields: FieldErrors };
+
+/** Tidies and validates the schema's own keys of `input`, giving the first problem of each. */
+export function check<Rules extends AnyObjectSchema>(
+  rules: Rules,
+  input: object,
+): Checked<InferType<Rules>> {
+  // yup throws on unknown keys named like Object's methods, so it never sees unknown keys.
+  const known: Record<string, unknown> = {};
+  for (const name in rules.fields) known[name] = (input as Record<string, unknown>)[name];
+
+  try {
+    return { value: rules.validateSync(known, { abortEarly: false, disableStackTrace: true }) };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const fields: FieldErrors = {};
+    for (const { path = '', message } of error.inner) fields[path] ??= message as FieldCode;
+    return { fields };
+  }
+}

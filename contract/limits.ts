@@ -1,0 +1,37 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const limits = {
+  jsonBodyBytes: 64 * 1024,
+  pageItems: 100,
+  defaultPageItems: 20,
+  uploadMegabytes: 5,
+  uploadMegapixels: 50,
+  imageLongEdge: 1600,
+  eventDays: 14,
+  startYearsAhead: 2,
+  codeDigits: 6,
+  codeMinutes: 10,
+  accessTokenMinutes: 15,
+  refreshTokenDays: 90,
+  purgeDays: 30,
+  requestTimeoutMs: 10_000,
+  geocodeTimeoutMs: 8_000,
+} as const;
+
+export type TextLimit = { min?: number; max: number };
+
+/** Lengths in code points, by field name. */
+export const textLimits = {
+  title: { min: 3, max: 100 },
+  description: { min: 10, max: 3000 },
+  venue_name: { max: 100 },
+  address: { max: 200 },
+  ticket_url: { max: 500 },
+  display_name: { min: 2, max: 60 },
+  bio: { max: 500 },
+  contact_url: { max: 500 },
+  email: { max: 254 },
+  q: { max: 200 },
+} as const satisfies Record<string, TextLimit>;

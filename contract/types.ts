@@ -1,0 +1,127 @@
+export const categories = [
+  'party',
+  'concert',
+  'culture',
+  'food',
+  'festival',
+  'lifestyle',
+  'sport',
+  'other',
+] as const;
+export type Category = (typeof categories)[number];
+
+export const dateRanges = ['today', 'weekend', 'next7', 'all'] as const;
+export type DateRange = (typeof dateRanges)[number];
+
+export const eventSorts = ['date', 'hot'] as const;
+export type EventSort = (typeof eventSorts)[number];
+
+export const organizerTabs = ['drafts', 'published', 'past'] as const;
+export type OrganizerTab = (typeof organizerTabs)[number];
+
+export const countryCodes = ['HR', 'BA', 'RS', 'SI', 'ME'] as const;
+export type CountryCode = (typeof countryCodes)[number];
+
+export type EventStatus = 'draft' | 'published' | 'cancelled';
+export type Precision = 'address' | 'town';
+
+export type Page<Item> = { items: Item[]; next_cursor: string | null };
+
+export type Tokens = { access_token: string; refresh_token: string };
+
+export type City = {
+  id: string;
+  name: string;
+  /** The name, with a nearby town when the country has a namesake. */
+  label: string;
+  country_code: CountryCode;
+  lat: number;
+  lng: number;
+  timezone: string;
+  /** The city's names and districts, folded by `searchKey`. Its own name is first. */
+  search_keys: string[];
+};
+
+export type Place = {
+  formatted: string;
+  lat: number;
+  lng: number;
+  city_id: string;
+  city_label: string;
+  timezone: string;
+  precision: Precision;
+  source: 'geonames' | 'opencage';
+};
+
+export type PublicOrganizer = {
+  id: string;
+  /** Null once the organizer has deleted their account. */
+  display_name: string | null;
+  bio: string | null;
+  logo_url: string | null;
+  logo_thumb_url: string | null;
+  contact_url: string | null;
+};
+
+export type Organizer = PublicOrganizer & {
+  display_name: string;
+  city_id: string;
+  city: City;
+  created_at: string;
+};
+
+export type Profile = {
+  id: string;
+  email: string;
+  home_city_id: string | null;
+  home_city: City | null;
+  is_organizer: boolean;
+  organizer: Organizer | null;
+  created_at: string;
+};
+
+export type EventCard = {
+  id: string;
+  title: string;
+  category: Category;
+  status: EventStatus;
+  starts_at: string;
+  ends_at: string;
+  timezone: string;
+  venue_name: string;
+  city_id: string;
+  save_count: number;
+  poster_thumb_url: string;
+};
+
+type EventBody = EventCard & {
+  description: string;
+  poster_url: string;
+  ticket_url: string | null;
+  address: string;
+  city_label: string;
+  lat: number;
+  lng: number;
+  precision: Precision;
+  published_at: string;
+};
+
+type EventRecord = {
+  id: string;
+  save_count: number;
+  organizer_id: string;
+  organizer: PublicOrganizer;
+  created_at: string;
+  updated_at: string;
+};
+
+export type PublicEvent = EventBody & EventRecord & { status: 'published' | 'cancelled' };
+
+export type DraftEvent = EventRecord & { status: 'draft' } & {
+  [Field in Exclude<keyof EventBody, keyof EventRecord | 'status'>]: EventBody[Field] | null;
+};
+
+export type CityEvent = PublicEvent | DraftEvent;
+
+export type SaveResult = { save_count: number };
+export type Upload = { url: string; thumb_url: string };
