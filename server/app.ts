@@ -1,0 +1,88 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
+import sql from 'sql-template-tag';
+import { limits, MINUTE_MS } from '../contract/limits';
+import type { CodeSender } from './adapters/mailer';
+import { authRoutes } from './auth/routes';
+import { GUEST, type Database } from './db/database';
+import { eventRoutes } from './events/routes';
+import { favoriteRoutes } from './favorites/routes';
+import { ApiError } from './http/apiError';
+import { sendError } from './http/errorHandler';
+import { serveFiles } from './http/files';
+import { organizerRoutes } from './organizers/routes';
+import type { Geocoder } from './places/geocoder';
+import { placeRoutes } from './places/routes';
+import { profileRoutes } from './profiles/routes';
+import { isLoopback, type Settings } from './settings';
+import type { ImageStore } from './uploads/imageStore';
+import { uploadRoutes } from './uploads/routes';
+
+export type Services = {
+  db: Database;
+  images: ImageStore;
+  geocode: Geocoder;
+  sendCode: CodeSender;
+};
+
+const subjects = [
+  authRoutes,
+  profileRoutes,
+  organizerRoutes,
+  placeRoutes,
+  eventRoutes,
+  favoriteRoutes,
+  uploadRoutes,
+];
+
+async function api(app: FastifyInstance, settings: Settings, services: Services): Promise<void> {
+  await app.register(rateLimit, {
+    max: settings.rateLimitPerMinute,
+    timeWindow: MINUTE_MS,
+    errorResponseBuilder: (_request, { max }) =>
+      new ApiError('rate_limited', { message: `The limit is ${max} requests a minute.` }),
+  });
+  // Replies can be a member's own, and the app keeps its own cache.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  app.get('/health', async () => {
+    await services.db.as(GUEST, sql`select 1`);
+    return { status: 'ok' };
+  });
+  for (const addRoutes of subjects) await addRoutes(app, services);
+}
+
+export async function buildApp(settings: Settings, services: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    ...(settings.tls && { https: settings.tls }),
+    trustProxy: settings.trustProxy ?? false,
+    bodyLimit: limits.jsonBodyBytes,
+    requestTimeout: 2 * MINUTE_MS,
+    logger: { level: 'warn' },
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+
+  if (settings.trustProxy) {
+    app.addHook('onRequest', (request, _reply, done) => {
+      const isPrivate = request.protocol === 'https' || isLoopback(request.ip);
+      done(isPrivate ? undefined : new ApiError('https_required'));
+    });
+  }
+  await app.register(helmet, {
+    hsts: settings.isPublic,
+    contentSecurityPolicy: {
+      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+    },
+  });
+  await app.register(compress, { globalDecompression: false });
+
+  await app.register((scope) => api(scope, settings, services), { prefix: '/api/v1' });
+  await serveFiles(app, services.images.folder);
+  return app;
+}

@@ -1,0 +1,62 @@
+import sql from 'sql-template-tag';
+import { DAY_MS, limits, MINUTE_MS } from '../../contract/limits';
+import type { Tokens } from '../../contract/types';
+import type { Database, Run } from '../db/database';
+import { ApiError } from '../http/apiError';
+import { digest, newToken } from './secrets';
+
+type Generation = { session_id: string; generation: number };
+
+async function issueTokens(run: Run, after: Generation, now: number): Promise<Tokens> {
+  const tokens = { access_token: newToken(), refresh_token: newToken() };
+  await run(sql`
+    insert into private.tokens
+      (access_hash, refresh_hash, session_id, generation, access_expires_at, refresh_expires_at)
+    values (
+      ${digest(tokens.access_token)}, ${digest(tokens.refresh_token)},
+      ${after.session_id}, ${after.generation + 1},
+      ${new Date(now + limits.accessTokenMinutes * MINUTE_MS)},
+      ${new Date(now + limits.refreshTokenDays * DAY_MS)}
+    )`);
+  return tokens;
+}
+
+export function startSession(db: Database, email: string): Promise<Tokens> {
+  return db.ownerTransaction(async (run) => {
+    const [session] = await run<Generation>(sql`
+      with profile as (
+        insert into profiles (email, created_at) values (${email}, ${new Date(db.now())})
+        on conflict (email) do update set email = excluded.email
+        returning id
+      )
+      insert into private.sessions (profile_id) select id from profile
+      returning id as session_id, used_generation as generation`);
+    return issueTokens(run, session!, db.now());
+  });
+}
+
+export async function endSession(run: Run, refreshToken: string): Promise<void> {
+  await run(sql`
+    delete from private.sessions
+    where id = (select session_id from private.tokens where refresh_hash = ${digest(refreshToken)})`);
+}
+
+/**
+ * A token works until a later one has been used, so a lost reply signs nobody out. Using it after
+ * that means that two parties hold the session, which ends it.
+ */
+export async function refreshSession(db: Database, refreshToken: string): Promise<Tokens> {
+  const tokens = await db.ownerTransaction(async (run) => {
+    const [used] = await run<Generation>(sql`
+      update private.sessions s set used_generation = t.generation
+      from private.tokens t
+      where t.refresh_hash = ${digest(refreshToken)}
+        and s.id = t.session_id
+        and t.generation >= s.used_generation
+        and t.refresh_expires_at > ${new Date(db.now())}
+      returning t.session_id, t.generation`);
+    return used ? issueTokens(run, used, db.now()) : endSession(run, refreshToken);
+  });
+  if (!tokens) throw new ApiError('unauthorized');
+  return tokens;
+}

@@ -1,0 +1,27 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { publicOrganizerColumns } from '../organizers/queries';
+import { imageUrlSql } from '../uploads/imageUrls';
+
+// Each fragment reads a row of events that is named `e`.
+
+const cardColumns = sql`
+  e.id, e.title, e.category, e.status, e.starts_at, e.ends_at, e.timezone, e.venue_name,
+  e.city_id, e.save_count, ${imageUrlSql('e.poster_id', 'card')} as poster_thumb_url`;
+
+const eventColumns = sql`
+  ${cardColumns},
+  e.description, ${imageUrlSql('e.poster_id', 'full')} as poster_url, e.ticket_url,
+  e.address, e.lat, e.lng, e.precision,
+  (select label from cities where id = e.city_id) as city_label,
+  e.organizer_id,
+  (
+    select row_to_json(shown)
+    from (select ${publicOrganizerColumns} from organizers where id = e.organizer_id) shown
+  ) as organizer,
+  e.created_at, e.updated_at, e.published_at`;
+
+const asJson = (columns: Sql): Sql =>
+  sql`(select row_to_json(fields) from (select ${columns}) fields)`;
+
+export const cardJson = asJson(cardColumns);
+export const eventJson = asJson(eventColumns);

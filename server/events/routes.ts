@@ -1,0 +1,90 @@
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import { oneOf, required, text } from '../../contract/fields';
+import {
+  categories,
+  dateRanges,
+  eventSorts,
+  organizerTabs,
+  type Category,
+  type CityEvent,
+} from '../../contract/types';
+import type { Services } from '../app';
+import { GUEST } from '../db/database';
+import { invalidFields } from '../http/apiError';
+import { member, memberOrGuest } from '../http/caller';
+import { asObject, eventIdOf, parse } from '../http/input';
+import { pageFields, sendPage, type ListedRow } from '../http/paging';
+import { citiesById } from '../places/cities';
+import { publishEvent, saveEvent } from './editing';
+import { listByDate, listByHotScore, listOwnEvents } from './lists';
+import { deleteEvent, markCancelled, readEvent } from './queries';
+
+const listQuery = object({
+  city: required(text((typed) => typed.trim().toLowerCase())),
+  categories: text((typed) => typed.toLowerCase()),
+  range: oneOf(dateRanges),
+  sort: oneOf(eventSorts),
+  ...pageFields,
+});
+
+const ownListQuery = object({ tab: oneOf(organizerTabs), ...pageFields });
+
+function parseCategories(list: string | null | undefined): Category[] {
+  const names = new Set(list?.match(/[^,\s]+/g));
+  const known = categories.filter((category) => names.has(category));
+  if (known.length < names.size) throw invalidFields({ categories: 'invalid' });
+  return known;
+}
+
+export function eventRoutes(app: FastifyInstance, services: Services): void {
+  const { db } = services;
+
+  app.get('/events', async (request, reply) => {
+    const query = parse(listQuery, request.query);
+    const city = citiesById.get(query.city);
+    if (!city) throw invalidFields({ city: 'unknown_city' });
+
+    const filter = {
+      city,
+      categories: parseCategories(query.categories),
+      range: query.range ?? 'all',
+    };
+    const list = query.sort === 'hot' ? listByHotScore : listByDate;
+    return sendPage(
+      reply,
+      await db.as<ListedRow>(GUEST, list(filter, query, db.now())),
+      query.limit,
+    );
+  });
+
+  app.get('/me/events', async (request, reply) => {
+    const caller = member(request);
+    const query = parse(ownListQuery, request.query);
+    const rows = await db.as<ListedRow>(caller, listOwnEvents(query.tab, query, db.now()));
+    return sendPage(reply, rows, query.limit);
+  });
+
+  app.get('/events/:id', (request): Promise<CityEvent> => {
+    return readEvent(db, memberOrGuest(request), eventIdOf(request));
+  });
+
+  app.put('/events/:id', (request): Promise<CityEvent> => {
+    return saveEvent(services, member(request), eventIdOf(request), asObject(request.body));
+  });
+
+  app.post('/events/:id/publish', (request): Promise<CityEvent> => {
+    return publishEvent(services, member(request), eventIdOf(request));
+  });
+
+  app.post('/events/:id/cancel', async (request): Promise<CityEvent> => {
+    const caller = member(request);
+    await markCancelled(db, caller, eventIdOf(request));
+    return readEvent(db, caller, eventIdOf(request));
+  });
+
+  app.delete('/events/:id', async (request, reply) => {
+    await deleteEvent(db, member(request), eventIdOf(request));
+    return reply.code(204).send();
+  });
+}

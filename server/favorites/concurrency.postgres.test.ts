@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import pLimit from 'p-limit';
+import sql from 'sql-template-tag';
+import { expect, test } from 'vitest';
+import { serverForFile } from '../testing/serverForFile';
+
+const { db, organizer } = await serverForFile({ RATE_LIMIT_PER_MINUTE: '1000000' });
+
+test.each([11, 12, 13])('seed %i: a concurrent mix keeps every count true', async (seed) => {
+  const people = await Promise.all(Array.from({ length: 12 }, () => organizer()));
+  const events = await Promise.all(
+    [...people, ...people, ...people].map(async (host) => ({
+      host,
+      id: (await host.published()).id,
+    })),
+  );
+  const person = fc.constantFrom(...people);
+  const event = fc.constantFrom(...events);
+  const byFan = (method) =>
+    fc.tuple(person, event).map(([fan, { id }]) => [fan, method, `/me/favorites/${id}`]);
+  const step = fc.oneof(
+    { weight: 140, arbitrary: byFan('PUT') },
+    { weight: 120, arbitrary: byFan('DELETE') },
+    { weight: 3, arbitrary: event.map(({ host, id }) => [host, 'POST', `/events/${id}/cancel`]) },
+    { weight: 30, arbitrary: event.map(({ host, id }) => [host, 'DELETE', `/events/${id}`]) },
+    { weight: 2, arbitrary: person.map((leaver) => [leaver, 'DELETE', '/me']) },
+  );
+
+  const saved = new Set();
+  const statuses = await pLimit(24).map(
+    fc.sample(step, { seed, numRuns: 900, unbiased: true }),
+    async ([client, method, path]) => {
+      const { status } = await client.send(method, path);
+      if (status === 200 && method === 'PUT') saved.add(path.split('/').at(-1));
+      return status;
+    },
+  );
+
+  expect(new Set(statuses)).toEqual(new Set([200, 204, 401, 404, 409]));
+  expect(
+    await db.asOwner(sql`
+      select id from events e where save_count <> (select count(*) from favorites where event_id = e.id)`),
+  ).toEqual([]);
+  // The log outlives a deleted event: its saves must all have been taken back first.
+  expect(
+    await db.asOwner(sql`
+      select event_id from private.save_changes where event_id not in (select id from events)
+      group by event_id having sum(change) <> 0`),
+  ).toEqual([]);
+  expect(saved.size).toBeGreaterThan(10);
+});
+
+test('of a save and a delete sent together, exactly one succeeds', async () => {
+  const [host, fan] = [await organizer(), await organizer()];
+  for (let round = 0; round < 40; round++) {
+    const { id } = await host.published();
+    const answers = await Promise.all([
+      host.send('DELETE', `/events/${id}`),
+      new Promise((resolve) => setTimeout(resolve, round % 3)).then(() =>
+        fan.send('PUT', `/me/favorites/${id}`),
+      ),
+    ]);
+    expect(['204,404', '409,200']).toContain(answers.map(({ status }) => status).join());
+  }
+});

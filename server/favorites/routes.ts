@@ -1,0 +1,35 @@
+import type { FastifyInstance } from 'fastify';
+import sql from 'sql-template-tag';
+import { object } from 'yup';
+import type { SaveResult } from '../../contract/types';
+import type { Services } from '../app';
+import { listFavorites } from '../events/lists';
+import { member } from '../http/caller';
+import { eventIdOf, parse } from '../http/input';
+import { pageFields, sendPage, type ListedRow } from '../http/paging';
+
+const listQuery = object(pageFields);
+
+export function favoriteRoutes(app: FastifyInstance, { db }: Services): void {
+  app.get('/me/favorites', async (request, reply) => {
+    const caller = member(request);
+    const page = parse(listQuery, request.query);
+    return sendPage(
+      reply,
+      await db.as<ListedRow>(caller, listFavorites(page, db.now())),
+      page.limit,
+    );
+  });
+
+  app.route({
+    method: ['PUT', 'DELETE'],
+    url: '/me/favorites/:id',
+    handler: async (request): Promise<SaveResult> => {
+      const [result] = await db.as<SaveResult>(
+        member(request),
+        sql`select set_saved(${eventIdOf(request)}, ${request.method === 'PUT'}) as save_count`,
+      );
+      return result!;
+    },
+  });
+}

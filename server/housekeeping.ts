@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import { DAY_MS } from '../contract/limits';
+import type { Services } from './app';
+import { purgeDeletedAccounts } from './profiles/deletion';
+
+/** Everything that falls due with time. Safe to repeat, and to run on several servers at once. */
+export async function keepHouse({ db, images }: Services): Promise<void> {
+  await purgeDeletedAccounts(db, images);
+
+  const now = new Date(db.now());
+  for (const sweep of [
+    sql`delete from private.sign_in_codes where expires_at <= ${now}`,
+    sql`delete from private.quotas where resets_at <= ${now}`,
+    sql`delete from private.tokens where refresh_expires_at <= ${now}`,
+    sql`delete from private.sessions s
+      where not exists (select from private.tokens where session_id = s.id)`,
+    sql`delete from private.save_changes where changed_at < ${new Date(+now - DAY_MS)}`,
+  ]) {
+    await db.asOwner(sweep);
+  }
+  await images.removeUnused();
+  await db.maintain();
+}

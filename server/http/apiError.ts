@@ -1,0 +1,75 @@
+import {
+  limitBehind,
+  type ErrorBody,
+  type ErrorCode,
+  type FieldCode,
+  type FieldErrors,
+} from '../../contract/errors';
+
+const messages: Record<ErrorCode, string> = {
+  bad_request: 'The request could not be read.',
+  unauthorized: 'Sign in to do this.',
+  forbidden: 'Not allowed',
+  https_required: 'This server answers over HTTPS only.',
+  not_found: 'Not found.',
+  already_organizer: 'This account is already an organizer.',
+  event_cancelled: 'This event is cancelled.',
+  event_ended: 'This event has ended.',
+  event_has_saves: 'People have saved this event, so it can be cancelled but not deleted.',
+  event_not_published: 'Only a published event can be cancelled.',
+  too_large: 'The request is too large.',
+  invalid_fields: 'Some fields are not valid.',
+  rate_limited: 'Too many requests.',
+  internal: 'The server failed. The cause is in its log.',
+  database_unavailable: 'The database is not answering. Try again.',
+  geocoder_unavailable: 'The address service is not answering. Try again.',
+  mail_unavailable: 'The code could not be sent. Try again.',
+};
+
+const fieldMessages: Record<FieldCode, string> = {
+  required: 'is required',
+  invalid: 'has the wrong type or an unknown value',
+  too_short: 'needs at least # characters',
+  too_long: 'may have at most # characters',
+  out_of_range: 'must be a whole number from 1 to #',
+  not_email: 'is not an e-mail address',
+  not_code: 'must be # digits',
+  wrong_code: 'is wrong, used or expired',
+  not_https: 'must be an https link',
+  not_time: 'must be an ISO 8601 time with an offset',
+  in_past: 'must be in the future',
+  too_far_ahead: 'may be at most # years ahead',
+  before_start: 'must be after the start',
+  lasts_too_long: 'may be at most # days after the start',
+  address_not_found: 'names no town in the region',
+  choose_city: 'fits several towns; choose one with city_id',
+  unknown_city: 'is not a known city',
+  not_your_upload: 'must be one of your own uploads',
+  not_an_image: 'must be a whole JPEG or PNG image',
+  too_many_pixels: 'may have at most # megapixels',
+};
+
+type Details = {
+  message?: string;
+  fields?: FieldErrors;
+  retryAfterSeconds?: number;
+  cause?: unknown;
+};
+
+export class ApiError extends Error {
+  readonly body: ErrorBody;
+  readonly retryAfterSeconds?: number;
+
+  constructor(code: ErrorCode, details: Details = {}) {
+    super(details.message ?? messages[code], { cause: details.cause });
+    this.body = { code, message: this.message, fields: details.fields };
+    this.retryAfterSeconds = details.retryAfterSeconds;
+  }
+}
+
+export function invalidFields(fields: FieldErrors): ApiError {
+  const problems = Object.entries(fields).map(
+    ([name, code]) => `${name} ${fieldMessages[code].replace('#', `${limitBehind(name, code)}`)}`,
+  );
+  return new ApiError('invalid_fields', { fields, message: `${problems.join('; ')}.` });
+}

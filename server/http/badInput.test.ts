@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { fieldRefusal, refusal, serverForFile } from '../testing/serverForFile';
+
+const { url, guest, organizer, inHours } = await serverForFile();
+const host = await organizer();
+const eventPath = `/events/${randomUUID()}`;
+const cursorOf = (keys) => Buffer.from(JSON.stringify(keys)).toString('base64url');
+
+test.each([
+  [{ title: 5 }, { title: 'invalid' }],
+  [
+    { title: { trim: 1 }, address: ['Split'] },
+    { title: 'invalid', address: 'invalid' },
+  ],
+  [{ title: 'a\0b' }, { title: 'invalid' }],
+  [{ title: 'half \ud83c' }, { title: 'invalid' }],
+  [{ title: 'x'.repeat(101) }, { title: 'too_long' }],
+  [{ category: 'rave' }, { category: 'invalid' }],
+  [{ starts_at: '2027-02-30T20:00Z' }, { starts_at: 'not_time' }],
+  [{ starts_at: '2027-06-01T20:00' }, { starts_at: 'not_time' }],
+  [{ starts_at: inHours(24 * 735) }, { starts_at: 'too_far_ahead' }],
+  [{ ticket_url: 'javascript:alert(1)' }, { ticket_url: 'not_https' }],
+  [{ ticket_url: 'http://entrio.hr' }, { ticket_url: 'not_https' }],
+  [{ ticket_url: 'https://entrio.hr@evil.example' }, { ticket_url: 'not_https' }],
+])('an event with %j names the field', async (body, fields) => {
+  expect(await host.send('PUT', eventPath, body)).toMatchObject(fieldRefusal(fields));
+});
+
+test('a refusal names its limit', async () => {
+  const { body } = await host.send('PUT', eventPath, { description: 'x'.repeat(3001) });
+  expect(body.message).toBe('description may have at most 3000 characters.');
+});
+
+test("keys named like Object's methods are ignored", async () => {
+  expect((await host.send('PUT', eventPath, { constructor: 1, toString: 2 })).status).toBe(200);
+});
+
+test.each([
+  ['', { city: 'required' }],
+  ['city=paris-fr', { city: 'unknown_city' }],
+  ['city=a&city=b', { city: 'invalid' }],
+  ['city=%00', { city: 'invalid' }],
+  ['city=split-hr&categories=party,rave', { categories: 'invalid' }],
+  ['city=split-hr&range=soon&sort=best', { range: 'invalid', sort: 'invalid' }],
+  ['city=split-hr&limit=101', { limit: 'out_of_range' }],
+  ['city=split-hr&limit=1.5', { limit: 'out_of_range' }],
+  ['city=split-hr&cursor=nonsense', { cursor: 'invalid' }],
+  [`city=split-hr&cursor=${cursorOf(['2027-02-30T00:00Z', randomUUID()])}`, { cursor: 'invalid' }],
+  [`city=split-hr&sort=hot&cursor=${cursorOf([inHours(0), randomUUID()])}`, { cursor: 'invalid' }],
+])('/events?%s names the field', async (query, fields) => {
+  expect(await guest.send('GET', `/events?${query}`)).toMatchObject(fieldRefusal(fields));
+});
+
+test.each([
+  '9:5:',
+  '0:5:',
+  '5:9:8,6',
+  '5:9:9',
+  '4294967296:4294967297:',
+  '5:9:6,6',
+  '999999999999999:999999999999999:',
+])('a cursor with the snapshot %s is no server error', async (snapshot) => {
+  for (const rank of [-1e308, 5e-324]) {
+    const cursor = cursorOf([
+      '1000-01-01T00:00+14:59',
+      snapshot,
+      rank,
+      '2999-12-31T24:00Z',
+      randomUUID(),
+    ]);
+    const { status } = await guest.send('GET', `/events?city=zagreb-hr&sort=hot&cursor=${cursor}`);
+    expect([200, 422]).toContain(status);
+  }
+});
+
+test.each([
+  ['application/json', '{"email":'],
+  ['application/json', '[]'],
+  ['application/json', 'null'],
+  ['application/json', '{"__proto__":{"a":1}}'],
+  ['text/plain', 'hello'],
+  ['application/xml', '<a/>'],
+])('a %s body of %s is a bad request', async (type, body) => {
+  const response = await fetch(`${url}/api/v1/auth/code`, {
+    method: 'POST',
+    headers: { 'content-type': type },
+    body,
+  });
+  expect({ status: response.status, body: await response.json() }).toMatchObject(
+    refusal(400, 'bad_request'),
+  );
+});
+
+test.each([
+  ['/events/1', 404, 'not_found'],
+  ['/nothing', 404, 'not_found'],
+  ['/events/%E0%A4%A', 400, 'bad_request'],
+])('%s is refused as JSON', async (path, status, code) => {
+  expect(await guest.send('GET', path)).toMatchObject(refusal(status, code));
+});
+
+test('no value in any field gives a server error', async () => {
+  const bodies = [
+    ['PUT', eventPath, { ...host.event(), ticket_url: null, city_id: null }],
+    ['PATCH', '/me', { home_city_id: null }],
+    [
+      'PATCH',
+      '/me/organizer',
+      { display_name: 'Ana', city_id: 'pula-hr', bio: '', logo_url: '', contact_url: '' },
+    ],
+    ['POST', '/auth/verify', { email: 'a@example.com', code: '123456' }],
+    ['POST', '/auth/refresh', { refresh_token: '' }],
+  ];
+  const targets = bodies.flatMap(([method, path, body]) =>
+    Object.keys(body).map((field) => [method, path, body, field]),
+  );
+  const anything = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.string({ unit: 'binary' }));
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...targets),
+      anything,
+      async ([method, path, body, field], value) => {
+        expect((await host.send(method, path, { ...body, [field]: value })).status).toBeLessThan(
+          500,
+        );
+      },
+    ),
+    { seed: 3, numRuns: 400 },
+  );
+});

@@ -1,0 +1,33 @@
+import staticFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { packagePath } from '../paths';
+import { IMAGES_PREFIX } from '../uploads/imageUrls';
+import { ApiError } from './apiError';
+
+const WEB_APP = packagePath('dist/web');
+const FOREVER = { maxAge: '1y', immutable: true };
+
+/** Serves the uploaded images and the browser build of the app. */
+export async function serveFiles(app: FastifyInstance, imageFolder: string): Promise<void> {
+  await app.register(staticFiles, { root: WEB_APP, suppressWarning: true });
+  for (const [prefix, root] of [
+    [IMAGES_PREFIX, imageFolder],
+    ['/assets/', `${WEB_APP}/assets`],
+  ] as const) {
+    await app.register(staticFiles, {
+      ...FOREVER,
+      prefix,
+      root,
+      index: false,
+      decorateReply: false,
+      suppressWarning: true,
+    });
+  }
+
+  // The app has its own routes, such as /events/:id. A missing file or API route stays missing.
+  app.setNotFoundHandler((request, reply) => {
+    const isScreen = !/^\/(api|assets|images)\/|^[^?]*\./.test(request.url);
+    if (isScreen && ['GET', 'HEAD'].includes(request.method)) return reply.sendFile('index.html');
+    throw new ApiError('not_found');
+  });
+}

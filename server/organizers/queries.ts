@@ -1,0 +1,57 @@
+import sql from 'sql-template-tag';
+import type { OrganizerInput } from '../../contract/accountRules';
+import type { Organizer } from '../../contract/types';
+import type { Database } from '../db/database';
+import type { Caller } from '../db/statements';
+import { ApiError } from '../http/apiError';
+import { citiesById } from '../places/cities';
+import { imageUrlSql, uploadIdOf } from '../uploads/imageUrls';
+
+export const publicOrganizerColumns = sql`
+  id, display_name, bio, contact_url,
+  ${imageUrlSql('logo_id', 'full')} as logo_url,
+  ${imageUrlSql('logo_id', 'card')} as logo_thumb_url`;
+
+export const notAnOrganizer = (): ApiError =>
+  new ApiError('forbidden', { message: 'Not allowed: register as an organizer first.' });
+
+export async function requireOrganizerId(db: Database, caller: Caller): Promise<string> {
+  const [row] = await db.as<{ id: string | null }>(
+    caller,
+    sql`select current_organizer_id() as id`,
+  );
+  if (!row?.id) throw notAnOrganizer();
+  return row.id;
+}
+
+export async function findOwnOrganizer(db: Database, caller: Caller): Promise<Organizer | null> {
+  const [row] = await db.as<{ organizer: Omit<Organizer, 'city'> }>(
+    caller,
+    sql`
+      select row_to_json(own) as organizer from (
+        select ${publicOrganizerColumns}, city_id, created_at
+        from organizers where id = (select current_organizer_id())
+      ) own`,
+  );
+  return row ? { ...row.organizer, city: citiesById.get(row.organizer.city_id)! } : null;
+}
+
+export async function storeOrganizer(
+  db: Database,
+  caller: Caller,
+  input: OrganizerInput,
+  existingId?: string,
+): Promise<Organizer> {
+  const columns = sql`(display_name, bio, city_id, logo_id, contact_url)`;
+  const values = sql`(
+    ${input.display_name}, ${input.bio}, ${input.city_id},
+    ${uploadIdOf(input.logo_url, 'logo_url')}, ${input.contact_url}
+  )`;
+  await db.as(
+    caller,
+    existingId
+      ? sql`update organizers set ${columns} = ${values} where id = ${existingId}`
+      : sql`insert into organizers ${columns} values ${values}`,
+  );
+  return (await findOwnOrganizer(db, caller))!;
+}

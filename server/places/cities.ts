@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import type { City } from '../../contract/types';
+import { packagePath } from '../paths';
+
+export type Town = Omit<City, 'search_keys'> & {
+  population: number;
+  /** Search keys: the town's own name, then its other names. */
+  names: string[];
+  districts: string[];
+};
+
+/** Every town of the region, largest first. */
+export const towns: readonly Town[] = readFileSync(
+  packagePath('server/places/cities.jsonl'),
+  'utf8',
+)
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line) as Town);
+
+export const cities: readonly City[] = towns.map(
+  ({ population: _population, names, districts, ...city }) => ({
+    ...city,
+    search_keys: [...names, ...districts],
+  }),
+);
+
+export const citiesById: ReadonlyMap<string, City> = new Map(cities.map((city) => [city.id, city]));

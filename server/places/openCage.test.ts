@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { ilica, startOpenCage } from '../testing/openCage';
+import { refusal, serverForFile } from '../testing/serverForFile';
+
+const openCage = await startOpenCage();
+const { organizer, member } = await serverForFile(openCage.env);
+const host = await organizer();
+afterAll(openCage.close);
+beforeEach(
+  () => void Object.assign(openCage.state, { status: 200, results: [ilica], hangs: false }),
+);
+
+const lookUp = (address = randomUUID()) =>
+  host.send('GET', `/geocode?q=${encodeURIComponent(address)}`);
+const answerWith = (lat, lng, components) =>
+  (openCage.state.results = [{ formatted: 'Somewhere', geometry: { lat, lng }, components }]);
+
+test('a lookup and the save after it make one request, with the documented parameters', async () => {
+  const address = 'Ilica 1 & key=x, Zagreb';
+  const place = { lat: 45.8131, lng: 15.9749, city_id: 'zagreb-hr', precision: 'address' };
+  expect((await lookUp(address)).body.items).toMatchObject([
+    { ...place, formatted: ilica.formatted },
+  ]);
+  expect(await host.published({ address })).toMatchObject({ ...place, timezone: 'Europe/Zagreb' });
+
+  expect(openCage.requests).toEqual([
+    {
+      q: address,
+      key: 'secret-opencage-key',
+      limit: '1',
+      countrycode: 'hr,ba,rs,si,me',
+      language: 'native',
+      no_record: '1',
+    },
+  ]);
+});
+
+test.each([
+  ['zagreb-hr', 45.771, 15.943, { _normalized_city: 'City of Zagreb', country_code: 'hr' }],
+  ['zagreb-hr', 45.827, 16.11, { town: 'Sesvete', country_code: 'HR' }],
+  ['zagreb-hr', 45.785, 15.92, { country_code: 'hr' }],
+  ['pula-hr', 44.873, 13.85, { city: 'Grad Pula', country_code: 'hr' }],
+  ['beograd-rs', 44.816, 20.459, { city: 'Београд', country_code: 'rs' }],
+  ['beograd-rs', 44.816, 20.459, { city: 'Stari Grad Urban Municipality', country_code: 'rs' }],
+  ['piran-si', 45.528, 13.568, { town: 'Piran / Pirano', country_code: 'si' }],
+  ['novigrad-zadar-hr', 44.183, 15.55, { village: 'Novigrad', country_code: 'hr' }],
+  [
+    'novalja-hr',
+    44.54,
+    14.914,
+    { village: 'Caska', municipality: 'Grad Novalja', country_code: 'hr' },
+  ],
+])('%s is found at %d, %d from %j', async (city_id, lat, lng, components) => {
+  answerWith(lat, lng, components);
+  expect((await lookUp()).body.items).toMatchObject([{ city_id, lat, lng }]);
+});
+
+test('a match for a whole town says so', async () => {
+  answerWith(43.51, 16.44, { _type: 'city', city: 'Split', country_code: 'hr' });
+  expect((await lookUp()).body.items).toMatchObject([{ city_id: 'split-hr', precision: 'town' }]);
+});
+
+test.each([
+  ['no result', () => (openCage.state.results = [])],
+  ['a bad query', () => (openCage.state.status = 400)],
+  ['a country', () => answerWith(45.4, 15.7, { _type: 'country', country_code: 'hr' })],
+  ['a county', () => answerWith(45.2, 13.9, { _type: 'county', country_code: 'hr' })],
+  ['a place abroad', () => answerWith(45.65, 13.77, { city: 'Trieste', country_code: 'it' })],
+])('%s is not found', async (_case, arrange) => {
+  arrange();
+  expect((await lookUp()).body.items).toEqual([]);
+});
+
+test.each([401, 402, 403, 408, 429, 500, 503])('a %i can be retried', async (status) => {
+  const address = randomUUID();
+  openCage.state.status = status;
+  const refused = await lookUp(address);
+  expect(refused).toMatchObject(refusal(503, 'geocoder_unavailable'));
+  expect(JSON.stringify(refused.body)).not.toContain('secret');
+
+  openCage.state.status = 200;
+  expect((await lookUp(address)).body.items).toHaveLength(1);
+});
+
+test('a geocoder that hangs gives a clear error, and an edit that keeps its address still saves', async () => {
+  const event = await host.published();
+  openCage.state.hangs = true;
+  expect(await lookUp()).toMatchObject(refusal(503, 'geocoder_unavailable'));
+  expect(await host.ok('PUT', `/events/${event.id}`, { ...event, title: 'Edited' })).toMatchObject({
+    lat: event.lat,
+  });
+
+  openCage.state.hangs = false;
+  expect((await lookUp()).status).toBe(200);
+});
+
+test('only organizers look addresses up', async () => {
+  expect(await (await member()).send('GET', '/geocode?q=Split')).toMatchObject(
+    refusal(403, 'forbidden'),
+  );
+});

@@ -1,0 +1,69 @@
+import sql from 'sql-template-tag';
+import { DAY_MS, limits } from '../../contract/limits';
+import { digest } from '../auth/secrets';
+import type { Database } from '../db/database';
+import type { ImageStore } from '../uploads/imageStore';
+
+/** People who saved a cancelled event get time to see it; two days are spare for an outage. */
+const PURGE_AFTER_MS = (limits.purgeDays - 2) * DAY_MS;
+
+/** These alone lock many events at once. Taking turns keeps them from deadlocking. */
+const TAKE_TURN = sql`select pg_advisory_xact_lock(hashtext('city-events deletions'))`;
+
+export async function deleteAccount(
+  db: Database,
+  images: ImageStore,
+  profileId: string,
+): Promise<void> {
+  const now = new Date(db.now());
+  await db.ownerTransaction(async (run) => {
+    await run(TAKE_TURN);
+    await run(sql`select pg_advisory_xact_lock(private.profile_lock(${profileId}))`);
+
+    const own = sql`organizer_id = (select id from organizers where profile_id = ${profileId})`;
+    await run(sql`delete from events where ${own} and status = 'draft'`);
+    await run(sql`
+      update events set status = 'cancelled', updated_at = ${now}
+      where ${own} and status = 'published'`);
+    await run(sql`
+      with request as (
+        insert into private.deletion_requests (profile_id, requested_at)
+        select id, ${now} from profiles where id = ${profileId}
+        returning id
+      )
+      update organizers
+      set deletion_request_id = request.id, profile_id = null,
+        display_name = null, bio = null, city_id = null, logo_id = null, contact_url = null
+      from request where profile_id = ${profileId}`);
+
+    // Sessions, tokens and favorites go with the profile.
+    const [deleted] = await run<{ email: string }>(
+      sql`delete from profiles where id = ${profileId} returning email`,
+    );
+    if (!deleted) return;
+    await run(sql`delete from private.sign_in_codes where email_hash = ${digest(deleted.email)}`);
+  });
+  await images.removeOwnerless();
+}
+
+/** Each step can be repeated, so a crash or a second server just finishes the job. */
+export async function purgeDeletedAccounts(db: Database, images: ImageStore): Promise<void> {
+  const now = db.now();
+  const isDue = sql`completed_at is null and requested_at <= ${new Date(now - PURGE_AFTER_MS)}`;
+  const dueOrganizers = sql`
+    select id from organizers
+    where deletion_request_id in (select id from private.deletion_requests where ${isDue})`;
+  const dueEvents = sql`select id from events where organizer_id in (${dueOrganizers})`;
+
+  await db.ownerTransaction(async (run) => {
+    await run(TAKE_TURN);
+    await run(sql`delete from favorites where event_id in (${dueEvents})`);
+    await run(sql`delete from private.save_changes where event_id in (${dueEvents})`);
+    await run(sql`delete from events where id in (${dueEvents})`);
+    await run(sql`delete from organizers where id in (${dueOrganizers})`);
+  });
+  await images.removeOwnerless();
+  await db.asOwner(
+    sql`update private.deletion_requests set completed_at = ${new Date(now)} where ${isDue}`,
+  );
+}

@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+import type { Profile } from '../../contract/types';
+import type { Database } from '../db/database';
+import type { Caller } from '../db/statements';
+import { findOwnOrganizer } from '../organizers/queries';
+import { citiesById } from '../places/cities';
+
+type StoredProfile = Pick<Profile, 'id' | 'email' | 'home_city_id' | 'created_at'>;
+
+async function readOwnRow(db: Database, member: Buffer): Promise<StoredProfile> {
+  const [row] = await db.as<{ profile: StoredProfile }>(
+    member,
+    sql`select row_to_json(profiles) as profile from profiles`,
+  );
+  return row!.profile;
+}
+
+export const requireProfileId = async (db: Database, member: Buffer): Promise<string> =>
+  (await readOwnRow(db, member)).id;
+
+export async function readProfile(db: Database, member: Buffer): Promise<Profile> {
+  const profile = await readOwnRow(db, member);
+  const organizer = await findOwnOrganizer(db, member);
+  const home_city = citiesById.get(profile.home_city_id ?? '') ?? null;
+  return { ...profile, home_city, organizer, is_organizer: organizer !== null };
+}
+
+export async function setHomeCity(
+  db: Database,
+  caller: Caller,
+  cityId: string | null,
+): Promise<void> {
+  await db.as(caller, sql`update profiles set home_city_id = ${cityId}`);
+}

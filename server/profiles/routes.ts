@@ -1,0 +1,27 @@
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import { text } from '../../contract/fields';
+import type { Profile } from '../../contract/types';
+import type { Services } from '../app';
+import { member } from '../http/caller';
+import { parse } from '../http/input';
+import { deleteAccount } from './deletion';
+import { readProfile, requireProfileId, setHomeCity } from './queries';
+
+const profileRules = object({ home_city_id: text() });
+
+export function profileRoutes(app: FastifyInstance, { db, images }: Services): void {
+  app.get('/me', (request): Promise<Profile> => readProfile(db, member(request)));
+
+  app.patch('/me', async (request): Promise<Profile> => {
+    const caller = member(request);
+    const { home_city_id } = parse(profileRules, request.body);
+    if (home_city_id !== undefined) await setHomeCity(db, caller, home_city_id);
+    return readProfile(db, caller);
+  });
+
+  app.delete('/me', async (request, reply) => {
+    await deleteAccount(db, images, await requireProfileId(db, member(request)));
+    return reply.code(204).send();
+  });
+}

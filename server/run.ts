@@ -1,0 +1,37 @@
+import closeWithGrace from 'close-with-grace';
+import { readSettings } from './settings';
+import { startServer, type Replacements, type RunningServer } from './start';
+import { StartError } from './startError';
+
+const SHUTDOWN_MS = 30_000;
+
+function explain(error: unknown): unknown {
+  if (error instanceof StartError) return error.message;
+  // Errors from the system, TLS and PostgreSQL carry a code, and their message says enough.
+  const { code, message } = error as NodeJS.ErrnoException;
+  if (code === 'EADDRINUSE') return `${message}. Set PORT to a free port.`;
+  return code ? `${message} (${code})` : error;
+}
+
+/** Starts the server as a command: it says where it is, or why not, and stops on a signal. */
+export async function runServer(
+  env: NodeJS.ProcessEnv,
+  replacements?: Replacements,
+): Promise<RunningServer> {
+  try {
+    const settings = readSettings(env);
+    const server = await startServer(settings, replacements);
+    closeWithGrace({ delay: SHUTDOWN_MS }, async ({ err }) => {
+      if (err) console.error(err);
+      await server.close();
+    });
+
+    console.log(`City Events is at ${settings.publicUrl ?? server.url}`);
+    if (!settings.mail) console.log('Sign-in codes are printed here, since SMTP_URL is not set.');
+    return server;
+  } catch (error) {
+    console.error('City Events cannot start.');
+    console.error(explain(error));
+    process.exit(1);
+  }
+}

@@ -1,0 +1,134 @@
+import { readFileSync } from 'node:fs';
+import { isIPv4 } from 'node:net';
+import { resolve } from 'node:path';
+import { number, object, string, ValidationError, type InferType, type StringSchema } from 'yup';
+import type { OpenCageSettings } from './adapters/openCage';
+import { StartError } from './startError';
+
+export type Settings = {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  mail?: { url: string; from: string };
+  openCage?: OpenCageSettings;
+  publicUrl?: string;
+  tls?: { cert: Buffer; key: Buffer };
+  /** The proxy's addresses or ranges, separated by commas. */
+  trustProxy?: string;
+  /** Whether anyone but this machine can reach the server. */
+  isPublic: boolean;
+  rateLimitPerMinute: number;
+};
+
+export function isLoopback(host: string): boolean {
+  const address = host.replace(/^\[|\]$/g, '').replace(/^::ffff:/, '');
+  return ['localhost', '::1'].includes(address) || (isIPv4(address) && address.startsWith('127.'));
+}
+
+// These messages never repeat the value, which may hold a password.
+const urlWith = (...schemes: string[]): StringSchema =>
+  string().test(
+    'url',
+    `\${path} must be a URL that starts with ${schemes.map((name) => `${name}://`).join(' or ')}.`,
+    (value) => !value || (URL.canParse(value) && schemes.includes(value.split('://')[0]!)),
+  );
+
+const wholeNumber = (min: number, max: number): ReturnType<typeof number<number>> => {
+  const message = `\${path} must be a whole number from ${min} to ${max}.`;
+  return number().typeError(message).integer(message).min(min, message).max(max, message);
+};
+
+const environment = object({
+  HOST: string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65535).default(3000),
+  DATA_DIR: string().default('./data'),
+  DATABASE_URL: string().matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://.'),
+  SMTP_URL: urlWith('smtp', 'smtps'),
+  MAIL_FROM: string().matches(/.@./, '${path} must be an e-mail address.'),
+  OPENCAGE_API_KEY: string(),
+  OPENCAGE_URL: urlWith('https', 'http').default('https://api.opencagedata.com/geocode/v1/json'),
+  PUBLIC_URL: urlWith('https', 'http'),
+  TLS_CERT: string(),
+  TLS_KEY: string(),
+  TRUST_PROXY: string().matches(
+    /^(loopback|uniquelocal|[\da-f]*[.:][\da-f.:/]+)(\s*,\s*(loopback|uniquelocal|[\da-f]*[.:][\da-f.:/]+))*$/i,
+    '${path} must list the addresses or ranges of the HTTPS proxy, such as 127.0.0.1 or 10.0.0.0/8.',
+  ),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(6000),
+});
+type Environment = InferType<typeof environment>;
+
+function readEnvironment(given: NodeJS.ProcessEnv): Environment {
+  const values = Object.keys(environment.fields).map((name) => [
+    name,
+    given[name]?.trim() || undefined,
+  ]);
+  try {
+    return environment.validateSync(Object.fromEntries(values), { abortEarly: false });
+  } catch (error) {
+    throw ValidationError.isError(error) ? new StartError(error.errors.join('\n')) : error;
+  }
+}
+
+function findConflicts(env: Environment, isPublic: boolean): string[] {
+  const rules: [broken: unknown, message: string][] = [
+    [!env.TLS_CERT !== !env.TLS_KEY, 'Set TLS_CERT and TLS_KEY together.'],
+    [
+      isPublic && !env.TLS_CERT && !env.TRUST_PROXY,
+      'A server that others can reach needs TLS: set TLS_CERT and TLS_KEY, or TRUST_PROXY for an HTTPS proxy.',
+    ],
+    [
+      isPublic && !env.PUBLIC_URL?.startsWith('https://') && (env.PUBLIC_URL || !env.TLS_CERT),
+      'A server that others can reach needs a PUBLIC_URL that starts with https://.',
+    ],
+    [
+      isPublic && !(env.SMTP_URL && env.MAIL_FROM),
+      'A server that others can reach sends sign-in codes by mail: set SMTP_URL and MAIL_FROM.',
+    ],
+    [
+      env.PUBLIC_URL && new URL(env.PUBLIC_URL).pathname !== '/',
+      'PUBLIC_URL must have no path: the app is served from the root.',
+    ],
+  ];
+  return rules.filter(([broken]) => broken).map(([, message]) => message);
+}
+
+function readPem(name: string, path: string): Buffer {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    throw new StartError(
+      `${name} must be the path of a readable PEM file (${(error as NodeJS.ErrnoException).code}).`,
+    );
+  }
+}
+
+export function readSettings(given: NodeJS.ProcessEnv): Settings {
+  const env = readEnvironment(given);
+  const publicHost = env.PUBLIC_URL ? new URL(env.PUBLIC_URL).hostname : env.HOST;
+  const isPublic = !isLoopback(env.HOST) || !isLoopback(publicHost) || Boolean(env.TRUST_PROXY);
+  const conflicts = findConflicts(env, isPublic);
+  if (conflicts.length > 0) throw new StartError(conflicts.join('\n'));
+
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    mail: env.SMTP_URL
+      ? { url: env.SMTP_URL, from: env.MAIL_FROM ?? 'City Events <city-events@localhost>' }
+      : undefined,
+    openCage: env.OPENCAGE_API_KEY
+      ? { key: env.OPENCAGE_API_KEY, url: env.OPENCAGE_URL }
+      : undefined,
+    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
+    tls:
+      env.TLS_CERT && env.TLS_KEY
+        ? { cert: readPem('TLS_CERT', env.TLS_CERT), key: readPem('TLS_KEY', env.TLS_KEY) }
+        : undefined,
+    trustProxy: env.TRUST_PROXY,
+    isPublic,
+    rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+  };
+}

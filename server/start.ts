@@ -1,0 +1,55 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { HOUR_MS } from '../contract/limits';
+import { createCodeSender } from './adapters/mailer';
+import { buildApp, type Services } from './app';
+import { openDatabase, type Clock } from './db/database';
+import { keepHouse } from './housekeeping';
+import { describeForLog } from './http/errorHandler';
+import { createGeocoder } from './places/geocoder';
+import { storeCities } from './places/queries';
+import type { Settings } from './settings';
+import { createImageStore } from './uploads/imageStore';
+
+export type RunningServer = {
+  url: string;
+  services: Services;
+  /** Finishes the requests under way first. */
+  close: () => Promise<void>;
+};
+
+export type Replacements = { clock?: Clock; sendCode?: Services['sendCode'] };
+
+export async function startServer(
+  settings: Settings,
+  { clock = Date.now, sendCode = createCodeSender(settings.mail) }: Replacements = {},
+): Promise<RunningServer> {
+  const imageFolder = join(settings.dataDir, 'images');
+  await mkdir(imageFolder, { recursive: true, mode: 0o700 });
+  const db = await openDatabase(settings, clock);
+
+  try {
+    await storeCities(db.asOwner);
+    const images = createImageStore(db, imageFolder);
+    const services = { db, images, sendCode, geocode: createGeocoder(db, settings.openCage) };
+    const app = await buildApp(settings, services);
+    const url = await app.listen({ host: settings.host, port: settings.port });
+
+    const tidy = (): Promise<void> =>
+      keepHouse(services).catch((error) =>
+        app.log.error({ cause: describeForLog(error) }, 'Housekeeping failed and will run again'),
+      );
+    let tidying = tidy();
+    const timer = setInterval(() => (tidying = tidying.then(tidy)), HOUR_MS);
+
+    const close = async (): Promise<void> => {
+      clearInterval(timer);
+      await Promise.all([app.close(), tidying]);
+      await db.close();
+    };
+    return { url, services, close };
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}

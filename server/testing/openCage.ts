@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+export const ilica = {
+  formatted: 'Ilica 1, 10000 Zagreb, Croatia',
+  geometry: { lat: 45.8131, lng: 15.9749 },
+  components: { city: 'Zagreb', country_code: 'hr' },
+  annotations: { timezone: { name: 'Europe/Zagreb' } },
+};
+
+/** Answers as OpenCage's reference describes, with whatever `state` holds. */
+export async function startOpenCage() {
+  const requests = [];
+  const state = { status: 200, results: [ilica], hangs: false };
+  const server = createServer((request, response) => {
+    requests.push(Object.fromEntries(new URL(request.url, 'http://localhost').searchParams));
+    if (state.hangs) return;
+    const results = state.status === 200 ? state.results : [];
+    response.writeHead(state.status, { 'content-type': 'application/json' });
+    response.end(JSON.stringify({ results, status: { code: state.status, message: request.url } }));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    env: {
+      OPENCAGE_API_KEY: 'secret-opencage-key',
+      OPENCAGE_URL: `http://127.0.0.1:${server.address().port}/geocode/v1/json`,
+    },
+    requests,
+    state,
+    close: () => {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '../../contract/limits';
+import { ApiClient, fileForm } from '../../scripts/apiClient';
+import { plainImage } from './images';
+
+export const newEmail = () => `${randomUUID()}@example.com`;
+
+/** Guests, members and organizers who reach a server the way the app does. */
+export function peopleOf(url, smtp, now = Date.now) {
+  const guest = new ApiClient(url);
+  const inHours = (hours) => new Date(now() + hours * HOUR_MS).toISOString();
+
+  const member = async (email = newEmail()) =>
+    Object.assign(await guest.signIn(email, smtp.lastCode), { email });
+
+  const upload = async (client) =>
+    (await client.ok('POST', '/uploads', fileForm(await plainImage().jpeg().toBuffer()))).url;
+
+  async function organizer(details = {}) {
+    const client = await member();
+    await client.ok('POST', '/me/organizer', {
+      display_name: 'Klub Močvara',
+      city_id: 'zagreb-hr',
+      ...details,
+    });
+    const poster = await upload(client);
+    const event = (changes = {}) => ({
+      title: 'Jazz by the river',
+      description: 'A quartet plays until late.',
+      category: 'concert',
+      starts_at: inHours(48),
+      ends_at: inHours(51),
+      venue_name: 'Močvara',
+      address: 'Ilica 1, 10000 Zagreb',
+      poster_url: poster,
+      ...changes,
+    });
+    return Object.assign(client, {
+      poster,
+      event,
+      published: (changes) => client.publish(event(changes)),
+      draft: (changes) => client.ok('PUT', `/events/${randomUUID()}`, event(changes)),
+    });
+  }
+
+  /** Every item of a list, by following its cursors. */
+  async function allPages(client, path, betweenPages = async () => {}) {
+    const items = [];
+    for (let cursor = ''; cursor !== null; await betweenPages()) {
+      const page = await client.ok('GET', `${path}&cursor=${cursor}`);
+      items.push(...page.items);
+      cursor = page.next_cursor;
+    }
+    return items;
+  }
+
+  return { guest, member, organizer, upload, inHours, allPages };
+}

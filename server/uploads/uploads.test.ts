@@ -1,0 +1,81 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { fileForm } from '../../scripts/apiClient';
+import { noisyImage, plainImage, sidewaysPhoto } from '../testing/images';
+import { fieldRefusal, refusal, serverForFile } from '../testing/serverForFile';
+
+const { url, guest, member } = await serverForFile();
+const ana = await member();
+
+const upload = async (bytes) => ana.send('POST', '/uploads', fileForm(await bytes));
+const download = async (path) => Buffer.from(await (await fetch(url + path)).arrayBuffer());
+
+test('a sideways photo comes out upright, 1600 px long and without metadata', async () => {
+  const { body } = await upload(sidewaysPhoto(4000, 3000));
+  for (const [path, height] of [
+    [body.url, 1600],
+    [body.thumb_url, 800],
+  ]) {
+    const image = sharp(await download(path));
+    const metadata = await image.metadata();
+    expect(metadata).toMatchObject({ height, width: height * 0.75 });
+    expect([metadata.exif, metadata.orientation]).toEqual([undefined, undefined]);
+
+    const [red, , blue] = await image
+      .extract({ left: 500, top: 0, width: 1, height: 1 })
+      .raw()
+      .toBuffer();
+    expect(red - blue).toBeGreaterThan(200);
+  }
+});
+
+test.each([
+  ['transparent PNG', () => plainImage().ensureAlpha(0).png()],
+  ['16-bit PNG', () => plainImage().toColourspace('rgb16').png()],
+  ['grey JPEG', () => plainImage().toColourspace('b-w').jpeg()],
+  ['CMYK JPEG', () => plainImage().toColourspace('cmyk').jpeg()],
+])('a %s works and is not enlarged', async (_kind, image) => {
+  const { body } = await upload(image().toBuffer());
+  expect(await sharp(await download(body.url)).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 80,
+  });
+});
+
+test('the card copy of a grainy photo is under 50 KB and cached for good', async () => {
+  const { body } = await upload(noisyImage(1200, 1600).jpeg().toBuffer());
+  const response = await fetch(url + body.thumb_url);
+  expect((await response.arrayBuffer()).byteLength).toBeLessThan(50_000);
+  expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+});
+
+test.each([
+  ['text', async () => Buffer.from('not an image')],
+  ['an empty file', async () => Buffer.alloc(0)],
+  [
+    'an SVG',
+    async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+  ],
+  ['a WebP', () => plainImage().webp().toBuffer()],
+  ['half a JPEG', async () => (await noisyImage(400, 400).jpeg().toBuffer()).subarray(0, 20_000)],
+])('%s is refused', async (_kind, bytes) => {
+  expect(await upload(bytes())).toMatchObject(fieldRefusal({ file: 'not_an_image' }));
+});
+
+test('an upload needs a member and a well-formed file field', async () => {
+  expect(await guest.send('POST', '/uploads', fileForm(Buffer.alloc(9)))).toMatchObject(
+    refusal(401, 'unauthorized'),
+  );
+  expect(await ana.send('POST', '/uploads', {})).toMatchObject(fieldRefusal({ file: 'required' }));
+
+  const part = '--x\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\ncut short';
+  for (const [type, body] of [
+    ['multipart/form-data', part],
+    ['multipart/form-data; boundary=x', part],
+  ]) {
+    const headers = { authorization: `Bearer ${ana.token}`, 'content-type': type };
+    expect((await fetch(`${url}/api/v1/uploads`, { method: 'POST', headers, body })).status).toBe(
+      400,
+    );
+  }
+});

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+const needsPostgres = '**/*.postgres.test.ts';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server}/**/*.test.ts'],
+    exclude: process.env.TEST_DATABASE_URL ? [] : [needsPostgres],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
