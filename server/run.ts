@@ -3,6 +3,11 @@ import { readSettings } from './settings';
 import { startServer, type Replacements, type RunningServer } from './start';
 import { StartError } from './startError';
 
+type Options = Replacements & {
+  /** Runs before the address is announced. */
+  prepare?: (server: RunningServer) => Promise<void>;
+};
+
 const SHUTDOWN_MS = 30_000;
 
 function explain(error: unknown): unknown {
@@ -16,8 +21,8 @@ function explain(error: unknown): unknown {
 /** Starts the server as a command: it says where it is, or why not, and stops on a signal. */
 export async function runServer(
   env: NodeJS.ProcessEnv,
-  replacements?: Replacements,
-): Promise<RunningServer> {
+  { prepare, ...replacements }: Options = {},
+): Promise<void> {
   try {
     const settings = readSettings(env);
     const server = await startServer(settings, replacements);
@@ -26,9 +31,9 @@ export async function runServer(
       await server.close();
     });
 
+    await prepare?.(server);
     console.log(`City Events is at ${settings.publicUrl ?? server.url}`);
     if (!settings.mail) console.log('Sign-in codes are printed here, since SMTP_URL is not set.');
-    return server;
   } catch (error) {
     console.error('City Events cannot start.');
     console.error(explain(error));

@@ -1,0 +1,19 @@
+module.exports = (api) => {
+  const isRelease = api.env('production');
+  api.cache.using(() => process.env.SERVER_URL);
+
+  if (isRelease && !process.env.SERVER_URL?.startsWith('https://')) {
+    throw new Error('A release build needs SERVER_URL, and it must start with https://.');
+  }
+  process.env.SERVER_URL = new URL(process.env.SERVER_URL ?? 'http://localhost:3000').origin;
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ['transform-inline-environment-variables', { include: ['SERVER_URL'] }],
+      // Leaves the Paper components that the app does not use out of the bundle.
+      ...(isRelease ? ['react-native-paper/babel'] : []),
+      'react-native-worklets/plugin',
+    ],
+  };
+};

@@ -1,0 +1,66 @@
+import moment from 'moment-timezone';
+import pLimit from 'p-limit';
+import { HOUR_MS, MINUTE_MS } from '../contract/limits';
+import type { City, EventCard } from '../contract/types';
+import { fileForm, type ApiClient } from '../scripts/apiClient';
+import { seededRandom } from '../scripts/seededRandom';
+import { drawPoster } from './poster';
+import { blurbs, samples, type Sample } from './samples';
+
+const FANS = 24;
+
+type NewMember = () => Promise<ApiClient>;
+
+async function listedTitles(guest: ApiClient): Promise<Set<string>> {
+  const cities: City[] = (await guest.ok('GET', '/cities')).items;
+  const pages = await Promise.all(
+    cities.map(({ id }) => guest.ok('GET', `/events?city=${id}&limit=100`)),
+  );
+  return new Set(pages.flatMap((page) => page.items.map((event: EventCard) => event.title)));
+}
+
+function timesOf({ timing: [day, hour, hours] }: Sample): { starts_at: Date; ends_at: Date } {
+  const planned = moment.tz('Europe/Zagreb').add(day, 'days').startOf('day').add(hour, 'hours');
+  // Late in the evening, tonight's samples start at the next full hour.
+  const soonest = Math.ceil((Date.now() + 5 * MINUTE_MS) / HOUR_MS) * HOUR_MS;
+  const start = Math.max(planned.valueOf(), soonest);
+  return { starts_at: new Date(start), ends_at: new Date(start + hours * HOUR_MS) };
+}
+
+async function publishSample(organizer: ApiClient, sample: Sample): Promise<EventCard> {
+  const poster = await drawPoster(sample, samples.indexOf(sample));
+  return organizer.publish({
+    ...timesOf(sample),
+    title: sample.title,
+    category: sample.category,
+    description: `This is a sample event. It will not take place.\n\n${blurbs[sample.category]}`,
+    venue_name: sample.venue,
+    address: sample.address,
+    poster_url: (await organizer.ok('POST', '/uploads', fileForm(poster))).url,
+    ticket_url: ['concert', 'party', 'festival'].includes(sample.category)
+      ? 'https://example.com/tickets'
+      : null,
+  });
+}
+
+/** Publishes, through the API, each sample that is not listed, and has some members save it. */
+export async function fillWithSamples(guest: ApiClient, newMember: NewMember): Promise<void> {
+  const listed = await listedTitles(guest);
+  const missing = samples.filter(({ title }) => !listed.has(title));
+  if (missing.length === 0) return;
+
+  const organizer = await newMember();
+  await organizer.ok('POST', '/me/organizer', {
+    display_name: 'Sample Organizer',
+    city_id: 'zagreb-hr',
+    bio: 'These events were made up to show the app.',
+  });
+  const events = await pLimit(4).map(missing, (sample) => publishSample(organizer, sample));
+
+  const fans = await Promise.all(Array.from({ length: FANS }, newMember));
+  const random = seededRandom(1);
+  for (const { id } of events) {
+    const savers = fans.slice(0, Math.round(random() ** 1.5 * FANS));
+    await Promise.all(savers.map((fan) => fan.ok('PUT', `/me/favorites/${id}`)));
+  }
+}

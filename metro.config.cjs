@@ -1,0 +1,14 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const replacements = {
+  'moment-timezone': 'moment-timezone/builds/moment-timezone-with-data-10-year-range',
+};
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The server's address is compiled in, so a change of it must miss the cache.
+  cacheVersion: process.env.SERVER_URL ?? '',
+  resolver: {
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(context, replacements[name] ?? name, platform),
+  },
+});

@@ -1,0 +1,17 @@
+// Builds what `city-events` serves: the server as one module, and the app for browsers.
+import { rm } from 'node:fs/promises';
+import { build as bundle } from 'esbuild';
+import { build as buildWeb } from 'vite';
+
+await rm('dist', { recursive: true, force: true });
+await buildWeb({ configFile: 'web/vite.config.ts', logLevel: 'warn' });
+await bundle({
+  entryPoints: { server: 'server/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Category } from '../../contract/types';
+import { useColors } from '../theme/colors';
+import { categoryLooks, type IconName } from '../theme/icons';
+import { radius, space } from '../theme/tokens';
+import { t } from '../utils/i18n/t';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Choice = { selected: boolean; onPress: () => void };
+type Props = Choice & { label: string; role: 'checkbox' | 'radio'; icon?: IconName; fill?: string };
+
+export function Chip({ label, role, icon, fill, selected, onPress }: Props): ReactElement {
+  const colors = useColors();
+  const ink = selected ? 'ink' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: selected ? (fill ?? colors.accent) : colors.raised }]}
+    >
+      {icon && <Icon name={icon} size={18} color={ink} />}
+      <Text variant="label" color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CategoryChip({
+  category,
+  ...choice
+}: Choice & { category: Category }): ReactElement {
+  return (
+    <Chip
+      role="checkbox"
+      label={t(`category.${category}`)}
+      {...categoryLooks[category]}
+      {...choice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DraftEvent, EventCard } from '../../contract/types';
+import { radius, space } from '../theme/tokens';
+import { t } from '../utils/i18n/t';
+import { formatStart } from '../utils/time/format';
+import { Picture } from './Picture';
+import { Text } from './Text';
+
+type Props = {
+  event: (EventCard & { city_label?: string }) | DraftEvent;
+  /** For a draft that has no place yet. */
+  fallbackTimezone?: string;
+  /** Tags and counts, under the venue. */
+  children?: ReactNode;
+};
+
+export function EventRow({ event, fallbackTimezone, children }: Props): ReactElement {
+  const { starts_at, ends_at } = event;
+  const timezone = event.timezone ?? fallbackTimezone;
+  const place = [event.venue_name, event.city_label].filter(Boolean).join(', ');
+  return (
+    <View style={styles.row}>
+      <Picture path={event.poster_thumb_url} style={styles.poster} />
+      <View style={styles.texts}>
+        <Text variant="label" color="accentText">
+          {starts_at && timezone
+            ? formatStart({ starts_at, ends_at: ends_at ?? starts_at, timezone })
+            : t('event.undated')}
+        </Text>
+        <Text variant="title" numberOfLines={2}>
+          {event.title ?? t('event.untitled')}
+        </Text>
+        {place !== '' && (
+          <Text variant="small" color="quiet" numberOfLines={1}>
+            {place}
+          </Text>
+        )}
+        <View style={styles.extras}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  poster: { width: 80, height: 100, borderRadius: radius.control },
+  texts: { flex: 1, gap: 2 },
+  extras: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: 2,
+  },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/tokens';
+import { formatNumber } from '../utils/device/locale';
+import { t } from '../utils/i18n/t';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export type SaveCountProps = { count: number; isSaved?: boolean };
+
+export function SaveCount({ count, isSaved }: SaveCountProps): ReactElement {
+  const color = isSaved ? 'accentText' : 'quiet';
+  return (
+    <View
+      role="img"
+      aria-label={t(isSaved ? 'event.savedByYou' : 'event.saves', { count })}
+      style={styles.count}
+    >
+      <Icon name={isSaved ? 'heart' : 'heart-outline'} size={18} color={color} />
+      <Text variant="label" color={color}>
+        {formatNumber(count)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

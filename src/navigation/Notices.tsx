@@ -1,0 +1,49 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { undoUnsave } from '../reducers/favorites/thunks';
+import { useAppDispatch, useAppSelector } from '../reducers/hooks';
+import { NOTICE_MS, noticeDismissed, selectNotice } from '../reducers/notice/slice';
+import { t } from '../utils/i18n/t';
+import { TAB_BAR_HEIGHT } from './Tabs';
+
+/** Clears the row of buttons that several screens keep above the tab bar. */
+const ABOVE_BUTTONS = 72;
+
+export function Notices(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector(selectNotice);
+
+  // Timed here and not by the Snackbar, because Undo must end when a held unsave expects it to.
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(() => dispatch(noticeDismissed(notice.id)), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, notice]);
+
+  if (!notice) return null;
+  const { id, message, unsaved } = notice;
+  return (
+    <Snackbar
+      key={id}
+      visible
+      duration={Infinity}
+      onDismiss={() => dispatch(noticeDismissed(id))}
+      action={
+        unsaved && {
+          label: t('common.undo'),
+          contentStyle: styles.undo,
+          onPress: () => dispatch(undoUnsave(unsaved)),
+        }
+      }
+      wrapperStyle={styles.position}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { bottom: TAB_BAR_HEIGHT + ABOVE_BUTTONS },
+  undo: { minHeight: 44 },
+});

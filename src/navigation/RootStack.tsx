@@ -1,0 +1,71 @@
+import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { CityPickerPage } from '../pages/CityPicker/CityPickerPage';
+import { EventEditorPage } from '../pages/EventEditor/EventEditorPage';
+import { FilterSheetPage } from '../pages/FilterSheet/FilterSheetPage';
+import { OrganizerFormPage } from '../pages/OrganizerForm/OrganizerFormPage';
+import { SignInPage } from '../pages/SignIn/SignInPage';
+import { t } from '../utils/i18n/t';
+import type { Routes } from './routes';
+import { stackOptions } from './stackOptions';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<Routes>();
+
+const aboveHomeBar = ({ children }: { children: ReactNode }): ReactElement => (
+  <SafeAreaView edges={['bottom']} style={styles.fill}>
+    {children}
+  </SafeAreaView>
+);
+
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={stackOptions('close')}>
+      <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      <Stack.Group
+        screenLayout={aboveHomeBar}
+        screenOptions={{
+          cardStyleInterpolator: CardStyleInterpolators.forVerticalIOS,
+          gestureDirection: 'vertical',
+          headerMode: 'screen',
+        }}
+      >
+        <Stack.Screen
+          name="CityPicker"
+          component={CityPickerPage}
+          options={{ title: t('cityPicker.title') }}
+        />
+        <Stack.Screen
+          name="SignIn"
+          component={SignInPage}
+          options={{ title: t('common.signIn') }}
+        />
+        <Stack.Screen
+          name="OrganizerForm"
+          component={OrganizerFormPage}
+          options={{ title: t('organizer.title') }}
+        />
+        <Stack.Screen
+          name="EventEditor"
+          component={EventEditorPage}
+          options={({ route }) => ({
+            title: t(route.params?.id ? 'editor.editTitle' : 'myEvents.add'),
+          })}
+        />
+      </Stack.Group>
+      <Stack.Screen
+        name="FilterSheet"
+        component={FilterSheetPage}
+        options={{
+          title: t('filters.title'),
+          headerShown: false,
+          presentation: 'transparentModal',
+        }}
+      />
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,88 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { DiscoverPage } from '../pages/Discover/DiscoverPage';
+import { EventDetailPage } from '../pages/EventDetail/EventDetailPage';
+import { FavoritesPage } from '../pages/Favorites/FavoritesPage';
+import { MyEventsPage } from '../pages/MyEvents/MyEventsPage';
+import { ProfilePage } from '../pages/Profile/ProfilePage';
+import { SwipePage } from '../pages/Swipe/SwipePage';
+import { useColors } from '../theme/colors';
+import type { IconName } from '../theme/icons';
+import { t } from '../utils/i18n/t';
+import type { Routes, TabRoutes } from './routes';
+import { stackOptions } from './stackOptions';
+
+export const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createStackNavigator<Routes>();
+
+const tabs = [
+  { first: 'Discover', page: DiscoverPage, title: t('discover.title'), icon: 'ticket' },
+  { first: 'Swipe', page: SwipePage, title: t('swipe.title'), icon: 'cards' },
+  { first: 'Favorites', page: FavoritesPage, title: t('favorites.title'), icon: 'heart' },
+  { first: 'Profile', page: ProfilePage, title: t('profile.title'), icon: 'account' },
+] as const;
+
+function TabStack({ first, page, title }: (typeof tabs)[number]): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={stackOptions('back')}>
+      <Stack.Screen
+        name={first}
+        component={page as ComponentType}
+        options={{ title, headerShown: false }}
+      />
+      <Stack.Screen
+        name="EventDetail"
+        component={EventDetailPage}
+        options={{ title: t('detail.title') }}
+      />
+      {first === 'Profile' && (
+        <Stack.Screen
+          name="MyEvents"
+          component={MyEventsPage}
+          options={{ title: t('myEvents.title') }}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+export function Tabs(): ReactElement {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.quiet,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      {tabs.map((tab) => (
+        <Tab.Screen
+          key={tab.first}
+          name={`${tab.first}Tab`}
+          options={{
+            title: tab.title,
+            tabBarAccessibilityLabel: tab.title,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? tab.icon : (`${tab.icon}-outline` satisfies IconName)}
+                size={26}
+                color={focused ? 'accentText' : 'quiet'}
+              />
+            ),
+          }}
+        >
+          {() => <TabStack {...tab} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+import type { RootRoutes, TabStackRoutes } from './routes';
+
+const tab = (
+  path: string,
+  first: keyof TabStackRoutes,
+  others: PathConfig<TabStackRoutes>['screens'] = {},
+): PathConfig<TabStackRoutes> => ({
+  path,
+  initialRouteName: first,
+  screens: { [first]: '', EventDetail: 'events/:id', ...others },
+});
+
+/** The browser's addresses. A shared link, /events/:id, opens over Discover. */
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          DiscoverTab: tab('', 'Discover'),
+          SwipeTab: tab('swipe', 'Swipe'),
+          FavoritesTab: tab('favorites', 'Favorites'),
+          ProfileTab: tab('profile', 'Profile', { MyEvents: 'my-events' }),
+        },
+      },
+      CityPicker: 'cities',
+      FilterSheet: 'filters',
+      SignIn: 'sign-in',
+      OrganizerForm: 'organizer',
+      EventEditor: 'editor/:id?',
+    },
+  },
+};

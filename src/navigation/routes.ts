@@ -1,0 +1,45 @@
+import {
+  StackActions,
+  type NavigationAction,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { OrganizerTab } from '../../contract/types';
+
+/** Each tab's stack holds its own first screen, and what opens from there. */
+export type TabStackRoutes = {
+  Discover: undefined;
+  Swipe: undefined;
+  Favorites: undefined;
+  Profile: undefined;
+  MyEvents: { tab?: OrganizerTab } | undefined;
+  EventDetail: { id: string };
+};
+
+export type TabRoutes = Record<
+  'DiscoverTab' | 'SwipeTab' | 'FavoritesTab' | 'ProfileTab',
+  NavigatorScreenParams<TabStackRoutes> | undefined
+>;
+
+/** These cover the tab bar. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CityPicker: { purpose: 'home' | 'organizer' } | undefined;
+  FilterSheet: undefined;
+  SignIn: undefined;
+  OrganizerForm: { cityId: string; cityLabel: string } | undefined;
+  EventEditor: { id: string } | undefined;
+};
+
+/** An action that a navigator cannot handle goes to its parent, so a page can name any route. */
+export type Routes = TabStackRoutes & TabRoutes & RootRoutes;
+
+export type PageProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+export type PageNavigation = StackNavigationProp<Routes>;
+
+/** Closes a form that covers the tabs, and shows My Events. */
+export const backToMyEvents = (tab?: OrganizerTab): NavigationAction =>
+  StackActions.popTo('Tabs', {
+    screen: 'ProfileTab',
+    params: { screen: 'MyEvents', params: { tab }, initial: false, pop: true },
+  } satisfies RootRoutes['Tabs']);

@@ -1,0 +1,25 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+import { IconButton } from '../components/IconButton';
+import { space, typography } from '../theme/tokens';
+import { t } from '../utils/i18n/t';
+
+export const stackOptions = (leave: 'back' | 'close'): StackNavigationOptions => ({
+  // The shell already keeps every screen clear of the status bar.
+  headerStatusBarHeight: 0,
+  headerStyle: { height: 56 },
+  headerShadowVisible: false,
+  headerTitleAlign: 'center',
+  headerTitleStyle: { ...typography.title, fontWeight: 'normal' },
+  headerLeftContainerStyle: { paddingStart: space.xs },
+  headerRightContainerStyle: { paddingEnd: space.xs },
+  headerLeft: ({ onPress }) =>
+    onPress && (
+      <IconButton
+        icon={leave === 'back' ? 'arrow-left' : 'close'}
+        label={t(`common.${leave}`)}
+        onPress={onPress}
+      />
+    ),
+  // In a browser a card would otherwise grow with its content instead of scrolling.
+  cardStyle: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { textLimits } from '../../../contract/limits';
+import type { City } from '../../../contract/types';
+import { Input } from '../../components/form/Input';
+import { Message, Waiting } from '../../components/Message';
+import { Text } from '../../components/Text';
+import type { PageProps } from '../../navigation/routes';
+import { selectCity } from '../../reducers/browse/slice';
+import { chooseCity } from '../../reducers/browse/thunks';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { space } from '../../theme/tokens';
+import { t } from '../../utils/i18n/t';
+import { CityRow } from './CityRow';
+import { useCities } from './useCities';
+
+export function CityPickerPage({ route, navigation }: PageProps<'CityPicker'>): ReactElement {
+  const purpose = route.params?.purpose;
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(selectCity);
+  const [typed, setTyped] = useState('');
+  const { cities, failure, retry } = useCities(typed, purpose ? 'all' : 'withEvents');
+
+  function choose(city: City): void {
+    if (purpose === 'organizer') {
+      navigation.popTo('OrganizerForm', { cityId: city.id, cityLabel: city.label });
+    } else {
+      void dispatch(chooseCity(city));
+      navigation.goBack();
+    }
+  }
+
+  const nothing = typed ? (
+    <Message
+      icon="map-search-outline"
+      title={t(purpose ? 'cityPicker.unknown' : 'cityPicker.noMatch')}
+      action={{ kind: 'secondary', label: t('cityPicker.clear'), onPress: () => setTyped('') }}
+    />
+  ) : (
+    <Message
+      icon="map-marker-outline"
+      title={t('cityPicker.none')}
+      hint={t('cityPicker.noneHint')}
+    />
+  );
+
+  return (
+    <>
+      <Input
+        role="searchbox"
+        aria-label={t('cityPicker.search')}
+        placeholder={t('cityPicker.search')}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={textLimits.q.max}
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.search}
+      />
+      <FlatList
+        data={cities}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <CityRow
+            city={item}
+            isCurrent={!purpose && item.id === current.id}
+            onPress={() => choose(item)}
+          />
+        )}
+        ListEmptyComponent={cities ? nothing : <Waiting failure={failure} retry={retry} />}
+        ListFooterComponent={
+          <Text variant="small" color="quiet" style={styles.credit}>
+            {t('cityPicker.credit')}
+          </Text>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg, marginVertical: space.sm },
+  list: { flexGrow: 1, paddingHorizontal: space.lg },
+  credit: { paddingVertical: space.lg, textAlign: 'center' },
+});

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ButtonBar } from '../../components/ButtonBar';
+import { Footer } from '../../components/Footer';
+import { Text } from '../../components/Text';
+import { isWhole, type KnownEvent } from '../../reducers/events/endpoints';
+import { useSaves } from '../../reducers/favorites/selectors';
+import { setSaved } from '../../reducers/favorites/thunks';
+import { useAppDispatch } from '../../reducers/hooks';
+import { space } from '../../theme/tokens';
+import { directionsUrl } from '../../utils/device/directions';
+import { t } from '../../utils/i18n/t';
+import { stateOf } from '../../utils/time/eventState';
+import { useNow } from '../../utils/time/useNow';
+import { FullTicket } from './FullTicket';
+import { OrganizerBlock } from './OrganizerBlock';
+import { useOutsideApps } from './useOutsideApps';
+
+type Props = {
+  event: KnownEvent;
+  /** Stands in for the parts that a card does not have. */
+  waiting: ReactElement;
+};
+
+export function EventDetails({ event, waiting }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const saves = useSaves(event);
+  const state = stateOf(event, useNow());
+  const { open, share } = useOutsideApps();
+  const whole = isWhole(event) ? event : undefined;
+  const ticketUrl = whole?.ticket_url;
+  const isCancelled = state === 'cancelled';
+  const isOver = isCancelled || state === 'past';
+
+  return (
+    <>
+      {isCancelled && <Banner isAlarm icon="cancel" text={t('state.cancelled')} />}
+      {state === 'past' && <Banner icon="history" text={t('detail.ended')} />}
+      <ScrollView contentContainerStyle={styles.content}>
+        <FullTicket event={event} saves={saves} isOnNow={state === 'onNow'} />
+        <ButtonBar>
+          <Button
+            kind="secondary"
+            icon="directions"
+            label={t('detail.directions')}
+            disabled={isCancelled || !whole}
+            onPress={() => whole && open(directionsUrl(whole))}
+          />
+          <Button
+            kind="secondary"
+            icon="share-variant"
+            label={t('detail.share')}
+            disabled={isCancelled}
+            onPress={() => share(event)}
+          />
+        </ButtonBar>
+        {whole ? (
+          <>
+            <View style={styles.section}>
+              <Text role="heading" variant="title">
+                {t('detail.about')}
+              </Text>
+              <Text selectable>{whole.description}</Text>
+            </View>
+            <View style={styles.section}>
+              <Text role="heading" variant="title">
+                {t('detail.organizer')}
+              </Text>
+              <OrganizerBlock organizer={whole.organizer} onContact={open} disabled={isCancelled} />
+            </View>
+          </>
+        ) : (
+          waiting
+        )}
+      </ScrollView>
+      <Footer>
+        <ButtonBar>
+          {ticketUrl && (
+            <Button
+              kind="secondary"
+              icon="ticket-outline"
+              label={t('detail.tickets')}
+              disabled={isOver}
+              onPress={() => open(ticketUrl)}
+            />
+          )}
+          <Button
+            kind={saves.isSaved ? 'secondary' : 'primary'}
+            icon={saves.isSaved ? 'heart' : 'heart-outline'}
+            label={t(saves.isSaved ? 'event.unsave' : 'event.save')}
+            disabled={isOver && !saves.isSaved}
+            onPress={() => dispatch(setSaved(event, !saves.isSaved))}
+          />
+        </ButtonBar>
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  section: { gap: space.sm, paddingTop: space.sm },
+});

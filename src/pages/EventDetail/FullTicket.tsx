@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Perforation } from '../../components/Perforation';
+import { SaveCount, type SaveCountProps } from '../../components/SaveCount';
+import { CategoryTag, StateTag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { isWhole, type KnownEvent } from '../../reducers/events/endpoints';
+import { useColors } from '../../theme/colors';
+import type { IconName } from '../../theme/icons';
+import { radius, space } from '../../theme/tokens';
+import { onServer } from '../../utils/http/server';
+import { t } from '../../utils/i18n/t';
+import { durationOf, formatDuration, formatStartAndEnd } from '../../utils/time/format';
+
+function Fact({
+  icon,
+  main,
+  extra,
+}: {
+  icon: IconName;
+  main: string;
+  extra?: string;
+}): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={22} color="accentText" />
+      <View style={styles.fill}>
+        <Text variant="strong">{main}</Text>
+        <Text selectable variant="small" color="quiet">
+          {extra ?? ' '}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+type Props = { event: KnownEvent; saves: SaveCountProps; isOnNow: boolean };
+
+export function FullTicket({ event, saves, isOnNow }: Props): ReactElement {
+  const colors = useColors();
+  const whole = isWhole(event) ? event : undefined;
+  const cardCopy = { uri: onServer(event.poster_thumb_url) };
+
+  return (
+    <View style={[styles.ticket, { backgroundColor: colors.surface }]}>
+      {/* The whole poster on a blur of itself. The card's copy shows until the large one arrives. */}
+      <View
+        accessible
+        role="img"
+        aria-label={t('detail.poster', { title: event.title })}
+        style={[styles.poster, { backgroundColor: colors.raised }]}
+      >
+        <Image source={cardCopy} blurRadius={24} style={styles.blur} />
+        <Image source={cardCopy} resizeMode="contain" style={StyleSheet.absoluteFill} />
+        {whole && (
+          <Image
+            source={{ uri: onServer(whole.poster_url) }}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+      <Perforation />
+      <View style={styles.stub}>
+        <View style={styles.tags}>
+          <CategoryTag category={event.category} />
+          {isOnNow && <StateTag state="onNow" />}
+          <View style={styles.fill} />
+          <SaveCount {...saves} />
+        </View>
+        <Text role="heading" variant="heading" selectable>
+          {event.title}
+        </Text>
+        <Fact
+          icon="clock-outline"
+          main={formatStartAndEnd(event)}
+          extra={formatDuration(durationOf(event))}
+        />
+        <Fact icon="map-marker-outline" main={event.venue_name} extra={whole?.address} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { borderRadius: radius.ticket, overflow: 'hidden' },
+  poster: { aspectRatio: 1, overflow: 'hidden' },
+  blur: { position: 'absolute', inset: -space.xxl, opacity: 0.6 },
+  stub: { gap: space.md, padding: space.lg },
+  tags: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fact: { flexDirection: 'row', gap: space.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { CityEvent } from '../../../contract/types';
+import { Button } from '../../components/Button';
+import { EventRow } from '../../components/EventRow';
+import { Form } from '../../components/form/Form';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { SaveCount } from '../../components/SaveCount';
+import { StateTag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import type { PageNavigation } from '../../navigation/routes';
+import { t } from '../../utils/i18n/t';
+import { EndingButtons } from './EndingButtons';
+import { useEventActions } from './useEventActions';
+
+/** A past or cancelled event can be looked at, and deleted while nobody has saved it. */
+export function ClosedEvent({ event }: { event: CityEvent }): ReactElement {
+  const navigation = useNavigation<PageNavigation>();
+  const actions = useEventActions(event.id);
+  const view = (): void =>
+    navigation.popTo('Tabs', {
+      screen: 'ProfileTab',
+      params: { screen: 'EventDetail', params: { id: event.id }, initial: false },
+    });
+
+  return (
+    <Form>
+      <LeaveGuard hasChanges={false} exit={actions.exit} />
+      <EventRow event={event}>
+        <StateTag state={event.status === 'cancelled' ? 'cancelled' : 'past'} />
+        <SaveCount count={event.save_count} />
+      </EventRow>
+      <Text color="quiet">{t('editor.readOnly')}</Text>
+      <Button kind="secondary" label={t('editor.view')} onPress={view} />
+      <EndingButtons event={event} isClosed actions={actions} />
+    </Form>
+  );
+}

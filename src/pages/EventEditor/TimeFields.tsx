@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { HOUR_MS } from '../../../contract/limits';
+import type { FormState } from '../../components/form/useForm';
+import { t } from '../../utils/i18n/t';
+import { durationOf, formatDuration } from '../../utils/time/format';
+import { useNow } from '../../utils/time/useNow';
+import { toWallClock } from '../../utils/time/wallClock';
+import { inputOf, type Basis, type EventValues } from './eventValues';
+import { TimeField } from './TimeField';
+
+const USUAL_START = 'T20:00';
+const USUAL_LENGTH_MS = 3 * HOUR_MS;
+
+type Props = Pick<FormState<EventValues, never>, 'values' | 'bind'> & { basis: Basis };
+
+export function TimeFields({ values, bind, basis }: Props): ReactElement {
+  const now = useNow();
+  const { starts_at, ends_at } = inputOf(values, basis);
+  const duration = starts_at && ends_at ? durationOf({ starts_at, ends_at }) : 0;
+  const tonight = toWallClock(now, basis.timezone).replace(/T.*/, USUAL_START);
+
+  return (
+    <>
+      <TimeField
+        {...bind('starts_at')}
+        label={t('editor.start')}
+        hint={t('editor.localTime')}
+        suggestion={tonight}
+      />
+      <TimeField
+        {...bind('ends_at')}
+        label={t('editor.end')}
+        hint={duration > 0 ? t('editor.lasts', { duration: formatDuration(duration) }) : undefined}
+        suggestion={
+          starts_at ? toWallClock(Date.parse(starts_at) + USUAL_LENGTH_MS, basis.timezone) : tonight
+        }
+      />
+    </>
+  );
+}

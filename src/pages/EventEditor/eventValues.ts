@@ -1,0 +1,81 @@
+import { checkEvent, type EventCheck, type EventInput } from '../../../contract/eventRules';
+import type { Category, CityEvent, Upload } from '../../../contract/types';
+import { uploadOf } from '../../components/form/ImageField';
+import type { Problems } from '../../components/form/useForm';
+import {
+  fromWallClock,
+  isWallClock,
+  toWallClock,
+  type WallClock,
+} from '../../utils/time/wallClock';
+
+/** In screen order. Times are the venue's wall clock, or empty. */
+export type EventValues = {
+  poster_url: Upload | null;
+  title: string;
+  category: Category | '';
+  description: string;
+  starts_at: WallClock;
+  ends_at: WallClock;
+  venue_name: string;
+  address: string;
+  /** The organizer's choice among namesakes. */
+  city_id: string | null;
+  ticket_url: string;
+};
+
+/** The event as the server has it, and the zone that the form's times are in. */
+export type Basis = { stored: CityEvent | undefined; timezone: string };
+
+const TIME_FIELDS = ['starts_at', 'ends_at'] as const;
+type TimeField = (typeof TIME_FIELDS)[number];
+
+function storedWallClock({ stored, timezone }: Basis, field: TimeField): WallClock {
+  const time = stored?.[field];
+  return time ? toWallClock(time, timezone) : '';
+}
+
+export function valuesOf(basis: Basis): EventValues {
+  const { stored } = basis;
+  return {
+    poster_url: uploadOf(stored?.poster_url, stored?.poster_thumb_url),
+    title: stored?.title ?? '',
+    category: stored?.category ?? '',
+    description: stored?.description ?? '',
+    starts_at: storedWallClock(basis, 'starts_at'),
+    ends_at: storedWallClock(basis, 'ends_at'),
+    venue_name: stored?.venue_name ?? '',
+    address: stored?.address ?? '',
+    city_id: stored?.city_id ?? null,
+    ticket_url: stored?.ticket_url ?? '',
+  };
+}
+
+/** An untouched time keeps its instant, which matters in the hour that autumn repeats. */
+function instantOf(values: EventValues, basis: Basis, field: TimeField): string | null {
+  const isUntouched = values[field] === storedWallClock(basis, field);
+  return isUntouched
+    ? (basis.stored?.[field] ?? null)
+    : fromWallClock(values[field], basis.timezone);
+}
+
+export const inputOf = (values: EventValues, basis: Basis): EventInput => ({
+  ...values,
+  category: values.category || null,
+  poster_url: values.poster_url?.url ?? null,
+  starts_at: instantOf(values, basis, 'starts_at'),
+  ends_at: instantOf(values, basis, 'ends_at'),
+});
+
+export function problemsOf(values: EventValues, basis: Basis, as: EventCheck['as']): Problems {
+  const input = inputOf(values, basis);
+  const publishedStart = basis.stored?.status === 'published' ? basis.stored.starts_at : null;
+  const problems: Problems = {
+    ...checkEvent(input, { as, now: Date.now(), publishedStart }).fields,
+  };
+  for (const field of TIME_FIELDS) {
+    if (values[field] && !input[field])
+      problems[field] = isWallClock(values[field]) ? 'skipped_time' : 'not_time';
+  }
+  return problems;
+}

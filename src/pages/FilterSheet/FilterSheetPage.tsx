@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { categories, dateRanges } from '../../../contract/types';
+import { Button } from '../../components/Button';
+import { ButtonBar } from '../../components/ButtonBar';
+import { CategoryChip, Chip } from '../../components/Chip';
+import { Footer } from '../../components/Footer';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import type { PageProps } from '../../navigation/routes';
+import { noFilters, withCategoryToggled, type Filters } from '../../reducers/browse/slice';
+import { useBrowse } from '../../reducers/browse/useBrowse';
+import { useColors } from '../../theme/colors';
+import { radius, space } from '../../theme/tokens';
+import { t } from '../../utils/i18n/t';
+
+export function FilterSheetPage({ navigation }: PageProps<'FilterSheet'>): ReactElement {
+  const colors = useColors();
+  const { filters, changeFilters } = useBrowse();
+  const [draft, setDraft] = useState<Filters>(filters);
+
+  function apply(): void {
+    changeFilters(draft);
+    navigation.goBack();
+  }
+
+  function reset(): void {
+    setDraft(noFilters);
+    changeFilters(noFilters);
+  }
+
+  return (
+    <View style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={navigation.goBack}
+        style={StyleSheet.absoluteFill}
+      />
+      <SafeAreaView
+        role="dialog"
+        aria-label={t('filters.title')}
+        edges={['bottom']}
+        style={[styles.sheet, { backgroundColor: colors.surface }]}
+      >
+        <View style={styles.top}>
+          <Text role="heading" variant="heading">
+            {t('filters.title')}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+        </View>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text variant="tag" color="quiet">
+            {t('filters.when')}
+          </Text>
+          <View role="radiogroup" style={styles.chips}>
+            {dateRanges.map((range) => (
+              <Chip
+                key={range}
+                role="radio"
+                label={t(`range.${range}`)}
+                selected={draft.range === range}
+                onPress={() => setDraft({ ...draft, range })}
+              />
+            ))}
+          </View>
+          <Text variant="tag" color="quiet">
+            {t('filters.what')}
+          </Text>
+          <View style={styles.chips}>
+            {categories.map((category) => (
+              <CategoryChip
+                key={category}
+                category={category}
+                selected={draft.categories.includes(category)}
+                onPress={() => setDraft(withCategoryToggled(draft, category))}
+              />
+            ))}
+          </View>
+        </ScrollView>
+        <Footer>
+          <ButtonBar>
+            <Button kind="secondary" label={t('filters.reset')} onPress={reset} />
+            <Button label={t('filters.apply')} onPress={apply} />
+          </ButtonBar>
+        </Footer>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    maxHeight: '92%',
+    borderTopLeftRadius: radius.ticket,
+    borderTopRightRadius: radius.ticket,
+  },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.sm,
+    paddingLeft: space.lg,
+  },
+  content: { gap: space.sm, paddingHorizontal: space.lg },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.lg },
+});

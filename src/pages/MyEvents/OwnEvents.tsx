@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { OrganizerTab } from '../../../contract/types';
+import { EventRow } from '../../components/EventRow';
+import { List } from '../../components/List';
+import { Message } from '../../components/Message';
+import { SaveCount } from '../../components/SaveCount';
+import { StateTag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
+import { useOnReturn } from '../../components/useOnReturn';
+import type { PageNavigation } from '../../navigation/routes';
+import { organizerApi } from '../../reducers/organizer/endpoints';
+import { usePagedList } from '../../reducers/pagedList';
+import { t } from '../../utils/i18n/t';
+import { stateOf } from '../../utils/time/eventState';
+import { useNow } from '../../utils/time/useNow';
+
+export function OwnEvents({
+  tab,
+  timezone,
+}: {
+  tab: OrganizerTab;
+  timezone?: string;
+}): ReactElement {
+  const navigation = useNavigation<PageNavigation>();
+  const now = useNow();
+  const query = organizerApi.useListOwnEventsInfiniteQuery(tab);
+  const events = usePagedList(query);
+  useOnReturn(query.refetch);
+
+  return (
+    <List
+      rows={events.items}
+      source={events}
+      empty={
+        <Message
+          icon="ticket-outline"
+          title={t(`myEvents.empty.${tab}`)}
+          action={{
+            kind: 'secondary',
+            label: t('myEvents.create'),
+            onPress: () => navigation.navigate('EventEditor'),
+          }}
+        />
+      }
+      renderItem={({ item }) => (
+        <Touchable onPress={() => navigation.navigate('EventEditor', { id: item.id })}>
+          <EventRow event={item} fallbackTimezone={timezone}>
+            <StateTag state={stateOf(item, now)} />
+            <SaveCount count={item.save_count} />
+          </EventRow>
+        </Touchable>
+      )}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { CommonActions, useNavigation, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { organizerRules } from '../../../contract/accountRules';
+import { check } from '../../../contract/fields';
+import type { City, Organizer, Profile, Upload } from '../../../contract/types';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { Form } from '../../components/form/Form';
+import { ImageField, uploadOf } from '../../components/form/ImageField';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { PressField } from '../../components/form/PressField';
+import { linkInput, TextField } from '../../components/form/TextField';
+import { useForm } from '../../components/form/useForm';
+import { Text } from '../../components/Text';
+import { Trouble } from '../../components/Trouble';
+import { backToMyEvents, type PageNavigation } from '../../navigation/routes';
+import { useAppDispatch } from '../../reducers/hooks';
+import { notified } from '../../reducers/notice/slice';
+import { organizerApi } from '../../reducers/organizer/endpoints';
+import { t } from '../../utils/i18n/t';
+
+type Values = {
+  display_name: string;
+  city_id: null;
+  bio: string;
+  logo_url: Upload | null;
+  contact_url: string;
+};
+type Props = { profile: Profile; pickedCity?: Pick<City, 'id' | 'label'> };
+
+const valuesOf = (organizer: Organizer | null): Values => ({
+  display_name: organizer?.display_name ?? '',
+  // The city comes back from City Picker as a route parameter; this only holds its place.
+  city_id: null,
+  bio: organizer?.bio ?? '',
+  logo_url: uploadOf(organizer?.logo_url, organizer?.logo_thumb_url),
+  contact_url: organizer?.contact_url ?? '',
+});
+
+export function OrganizerForm({ profile, pickedCity }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<PageNavigation>();
+  const [saveOrganizer] = organizerApi.useSaveOrganizerMutation();
+  const [upload, { isLoading: isUploading }] = organizerApi.useUploadImageMutation();
+  const [exit, setExit] = useState<NavigationAction>();
+  const isNew = !profile.organizer;
+  const city = pickedCity ?? profile.organizer?.city ?? profile.home_city;
+
+  const inputOf = (values: Values): object => ({
+    ...values,
+    city_id: city?.id,
+    logo_url: values.logo_url?.url ?? null,
+  });
+  const form = useForm(valuesOf(profile.organizer), {
+    save: {
+      check: (values) => check(organizerRules, inputOf(values)).fields,
+      async send(values) {
+        await saveOrganizer({ ...organizerRules.cast(inputOf(values)), isNew }).unwrap();
+        if (!isNew) dispatch(notified(t('organizer.saved')));
+        setExit(isNew ? backToMyEvents() : CommonActions.goBack());
+      },
+    },
+  });
+  const optional = (label: string): string => t('common.optional', { label });
+
+  return (
+    <>
+      <LeaveGuard hasChanges={form.hasChanges || pickedCity !== undefined} exit={exit} />
+      <Form firstError={form.firstError}>
+        <Text color="quiet">{t('organizer.hint')}</Text>
+        <TextField
+          {...form.bind('display_name')}
+          label={t('organizer.name')}
+          autoCapitalize="words"
+        />
+        <PressField
+          name="city_id"
+          problem={city ? undefined : form.bind('city_id').problem}
+          label={t('organizer.city')}
+          text={city?.label}
+          placeholder={t('cityPicker.title')}
+          icon="chevron-right"
+          onPress={() => navigation.navigate('CityPicker', { purpose: 'organizer' })}
+        />
+        <TextField {...form.bind('bio')} label={optional(t('organizer.bio'))} multiline />
+        <ImageField
+          {...form.bind('logo_url')}
+          kind="logo"
+          label={optional(t('organizer.logo'))}
+          upload={upload}
+          isUploading={isUploading}
+        />
+        <TextField
+          {...form.bind('contact_url')}
+          {...linkInput}
+          label={optional(t('organizer.contact'))}
+        />
+      </Form>
+      <Footer>
+        {form.trouble && <Trouble {...form.trouble} />}
+        <Button
+          label={t(isNew ? 'organizer.register' : 'form.saveChanges')}
+          busy={Boolean(form.running)}
+          disabled={isUploading}
+          onPress={() => form.submit('save')}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { MembersOnly } from '../../components/MembersOnly';
+import type { PageProps } from '../../navigation/routes';
+import { useLastingProfile } from '../../reducers/session/useProfile';
+import { OrganizerForm } from './OrganizerForm';
+
+export function OrganizerFormPage({ route }: PageProps<'OrganizerForm'>): ReactElement {
+  const session = useLastingProfile();
+  const { profile } = session;
+  if (!profile) return <MembersOnly {...session} />;
+
+  const pickedCity = route.params && { id: route.params.cityId, label: route.params.cityLabel };
+  return <OrganizerForm key={profile.id} profile={profile} pickedCity={pickedCity} />;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Organizer } from '../../../contract/types';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { OrganizerBadge } from '../../components/OrganizerBadge';
+import { Perforation } from '../../components/Perforation';
+import { Text } from '../../components/Text';
+import type { PageNavigation } from '../../navigation/routes';
+import { useColors } from '../../theme/colors';
+import { radius, space } from '../../theme/tokens';
+import { t } from '../../utils/i18n/t';
+
+export function OrganizerTicket({ organizer }: { organizer: Organizer | null }): ReactElement {
+  const navigation = useNavigation<PageNavigation>();
+  const openForm = (): void => navigation.navigate('OrganizerForm');
+
+  return (
+    <View style={[styles.ticket, { backgroundColor: useColors().surface }]}>
+      <View style={styles.part}>
+        {organizer ? (
+          <OrganizerBadge organizer={organizer}>
+            <IconButton
+              icon="pencil-outline"
+              label={t('profile.editOrganizer')}
+              onPress={openForm}
+            />
+          </OrganizerBadge>
+        ) : (
+          <>
+            <Text variant="heading">{t('profile.pitch')}</Text>
+            <Text color="quiet">{t('profile.pitchHint')}</Text>
+          </>
+        )}
+      </View>
+      <Perforation />
+      <View style={styles.part}>
+        {organizer ? (
+          <Button label={t('myEvents.title')} onPress={() => navigation.navigate('MyEvents')} />
+        ) : (
+          <Button label={t('profile.becomeOrganizer')} onPress={openForm} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { marginVertical: space.sm, borderRadius: radius.ticket, overflow: 'hidden' },
+  part: { gap: space.xs, padding: space.lg },
+});

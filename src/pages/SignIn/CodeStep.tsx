@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { signInRules } from '../../../contract/accountRules';
+import { check } from '../../../contract/fields';
+import { limits } from '../../../contract/limits';
+import { Button } from '../../components/Button';
+import { Form } from '../../components/form/Form';
+import { TextField } from '../../components/form/TextField';
+import { useForm } from '../../components/form/useForm';
+import { Text } from '../../components/Text';
+import { Trouble } from '../../components/Trouble';
+import { useAppDispatch } from '../../reducers/hooks';
+import { notified } from '../../reducers/notice/slice';
+import { sessionApi } from '../../reducers/session/endpoints';
+import { signIn } from '../../reducers/session/thunks';
+import { typography } from '../../theme/tokens';
+import { t } from '../../utils/i18n/t';
+
+type Props = { email: string; onChangeEmail: () => void };
+
+export function CodeStep({ email, onChangeEmail }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const [requestCode] = sessionApi.useRequestCodeMutation();
+  const form = useForm(
+    { code: '' },
+    {
+      verify: {
+        check: ({ code }) => check(signInRules, { email, code }).fields,
+        send: ({ code }) => dispatch(signIn({ email, code })),
+      },
+      resend: {
+        check: () => undefined,
+        async send() {
+          await requestCode({ email }).unwrap();
+          dispatch(notified(t('signIn.resent')));
+        },
+      },
+    },
+  );
+
+  const completeCode = check(signInRules, { email, ...form.values }).value?.code;
+  const verify = useEffectEvent(() => form.submit('verify'));
+  useEffect(() => {
+    if (completeCode) void verify();
+  }, [completeCode]);
+
+  return (
+    <Form>
+      <Text role="heading" variant="display">
+        {t('signIn.checkMail')}
+      </Text>
+      <Text color="quiet">{t('signIn.sentTo', { email, minutes: limits.codeMinutes })}</Text>
+      <TextField
+        {...form.bind('code')}
+        label={t('signIn.code')}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={() => form.submit('verify')}
+        style={styles.code}
+      />
+      {form.trouble && <Trouble text={form.trouble.text} />}
+      <Button
+        label={t('common.signIn')}
+        busy={form.running === 'verify'}
+        onPress={() => form.submit('verify')}
+      />
+      <Button
+        kind="plain"
+        label={t('signIn.resend')}
+        busy={form.running === 'resend'}
+        onPress={() => form.submit('resend')}
+      />
+      <Button kind="plain" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    minHeight: 60,
+    fontSize: typography.display.fontSize,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EventCard } from '../../../contract/types';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import type { PageNavigation } from '../../navigation/routes';
+import { eventSkipped } from '../../reducers/browse/slice';
+import { eventOpened } from '../../reducers/cache/slice';
+import { setSaved } from '../../reducers/favorites/thunks';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectIsSignedIn } from '../../reducers/session/slice';
+import { space } from '../../theme/tokens';
+import { t } from '../../utils/i18n/t';
+import { SwipeCard, type SwipeCardHandle, type Verdict } from './SwipeCard';
+
+/** The cards under the top one are mounted, so their posters are loaded when they surface. */
+const MOUNTED_CARDS = 3;
+
+export function Deck({ cards, now }: { cards: EventCard[]; now: number }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<PageNavigation>();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const topCard = useRef<SwipeCardHandle>(null);
+  const top = cards[0]!;
+
+  function decided(event: EventCard, verdict: Verdict): void {
+    if (verdict === 'save') void dispatch(setSaved(event, true));
+    else dispatch(eventSkipped(event.id));
+  }
+
+  function open(event: EventCard): void {
+    dispatch(eventOpened(event));
+    navigation.navigate('EventDetail', { id: event.id });
+  }
+
+  return (
+    <View style={styles.deck}>
+      <View style={styles.pile}>
+        {cards
+          .slice(0, MOUNTED_CARDS)
+          .reverse()
+          .map((event) => (
+            <SwipeCard
+              key={event.id}
+              ref={event === top ? topCard : undefined}
+              event={event}
+              now={now}
+              isTop={event === top}
+              canSave={isSignedIn}
+              onDecided={decided}
+              onOpen={open}
+            />
+          ))}
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          kind="secondary"
+          icon="close"
+          label={t('swipe.skip')}
+          onPress={() => topCard.current?.decide('skip')}
+          style={styles.wide}
+        />
+        <IconButton
+          icon="information-outline"
+          label={t('swipe.details')}
+          onPress={() => open(top)}
+        />
+        <Button
+          icon="heart"
+          label={t('event.save')}
+          onPress={() => topCard.current?.decide('save')}
+          style={styles.wide}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  deck: {
+    flex: 1,
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+  pile: { flex: 1, zIndex: 1 },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  wide: { flex: 1 },
+});

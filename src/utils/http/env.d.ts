@@ -1,0 +1,1 @@
+declare const process: { env: { SERVER_URL: string } };

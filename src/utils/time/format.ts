@@ -1,0 +1,63 @@
+import moment from 'moment-timezone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../contract/limits';
+import { deviceLocale } from '../device/locale';
+import { t } from '../i18n/t';
+import { asUtcDate, toWallClock, type WallClock } from './wallClock';
+
+export type Schedule = { starts_at: string; ends_at: string; timezone: string };
+
+/** A party that ends next morning is one night; anything longer past midnight shows its end date. */
+const ONE_NIGHT_MS = 12 * HOUR_MS;
+
+function formatter(options: Intl.DateTimeFormatOptions): (wallClock: WallClock) => string {
+  const format = new Intl.DateTimeFormat(deviceLocale, { ...options, timeZone: 'UTC' });
+  return (wallClock) => format.format(asUtcDate(wallClock));
+}
+
+const DAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+const dayInThisYear = formatter(DAY);
+const dayWithYear = formatter({ ...DAY, year: 'numeric' });
+const clock = formatter({ timeStyle: 'short' });
+
+const day = (wallClock: WallClock): string =>
+  (wallClock.startsWith(`${new Date().getFullYear()}`) ? dayInThisYear : dayWithYear)(wallClock);
+
+export const formatWallClock = (wallClock: WallClock): string =>
+  `${day(wallClock)} · ${clock(wallClock)}`;
+
+function zoneLabel({ starts_at, timezone }: Schedule): string {
+  const start = moment.tz(starts_at, timezone);
+  return start.utcOffset() === -start.toDate().getTimezoneOffset() ? '' : ` ${start.zoneAbbr()}`;
+}
+
+export const durationOf = ({ starts_at, ends_at }: Omit<Schedule, 'timezone'>): number =>
+  Date.parse(ends_at) - Date.parse(starts_at);
+
+function wallClocks(event: Schedule): { start: WallClock; end: WallClock; isMultiDay: boolean } {
+  const start = toWallClock(event.starts_at, event.timezone);
+  const end = toWallClock(event.ends_at, event.timezone);
+  return { start, end, isMultiDay: day(start) !== day(end) && durationOf(event) > ONE_NIGHT_MS };
+}
+
+/** For cards and rows: the start, and the end date of a multi-day event. */
+export function formatStart(event: Schedule): string {
+  const { start, end, isMultiDay } = wallClocks(event);
+  return formatWallClock(start) + zoneLabel(event) + (isMultiDay ? ` – ${day(end)}` : '');
+}
+
+export function formatStartAndEnd(event: Schedule): string {
+  const { start, end, isMultiDay } = wallClocks(event);
+  return `${formatWallClock(start)} – ${(isMultiDay ? formatWallClock : clock)(end)}${zoneLabel(event)}`;
+}
+
+export function formatDuration(ms: number): string {
+  const parts = [
+    ['days', Math.floor(ms / DAY_MS)],
+    ['hours', Math.floor((ms % DAY_MS) / HOUR_MS)],
+    ['minutes', Math.floor((ms % HOUR_MS) / MINUTE_MS)],
+  ] as const;
+  return parts
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => t(`duration.${unit}`, { count }))
+    .join(' ');
+}
