@@ -1,5 +1,6 @@
 module.exports = (api) => {
   const isRelease = api.env('production');
+  const isTest = api.env('test');
   api.cache.using(() => process.env.SERVER_URL);
 
   if (isRelease && !process.env.SERVER_URL?.startsWith('https://')) {
@@ -10,7 +11,8 @@ module.exports = (api) => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
-      ['transform-inline-environment-variables', { include: ['SERVER_URL'] }],
+      // Tests start their own server, and set its address as they run.
+      ...(isTest ? [] : [['transform-inline-environment-variables', { include: ['SERVER_URL'] }]]),
       // Leaves the Paper components that the app does not use out of the bundle.
       ...(isRelease ? ['react-native-paper/babel'] : []),
       'react-native-worklets/plugin',

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CityEvents</string>
+    <string name="app_name">City Events</string>
 </resources>
