@@ -40,12 +40,12 @@ export async function drawPoster({ title, town }: Sample, index: number): Promis
   const art = motifs[index % motifs.length]!(inks, seededRandom(index));
   const sheet = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1500">
     <rect width="1200" height="1500" fill="${paper}"/>${art}
-    <rect y="940" width="1200" height="560" fill="${paper}"/></svg>`;
+    <rect y="920" width="1200" height="580" fill="${paper}"/></svg>`;
 
   return sharp(Buffer.from(sheet))
     .composite([
-      await lettering(`SAMPLE EVENT · ${town.toUpperCase()}`, text, 995, 34),
-      await lettering(title.toUpperCase(), text, 1065, 225),
+      await lettering(`SAMPLE EVENT · ${town.toUpperCase()}`, text, 975, 32),
+      await lettering(title.toUpperCase(), text, 1045, 220),
     ])
     .jpeg({ quality: 90 })
     .toBuffer();

@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { undoUnsave } from '../reducers/favorites/thunks';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { NOTICE_MS, noticeDismissed, selectNotice } from '../reducers/notice/slice';
+import { radius, space, TOUCH_TARGET } from '../theme/tokens';
 import { t } from '../utils/i18n/t';
 import { TAB_BAR_HEIGHT } from './Tabs';
 
@@ -37,6 +38,7 @@ export function Notices(): ReactElement | null {
         }
       }
       wrapperStyle={styles.position}
+      style={styles.bar}
     >
       {message}
     </Snackbar>
@@ -45,5 +47,6 @@ export function Notices(): ReactElement | null {
 
 const styles = StyleSheet.create({
   position: { bottom: TAB_BAR_HEIGHT + ABOVE_BUTTONS },
-  undo: { minHeight: 44 },
+  bar: { marginHorizontal: space.lg, borderRadius: radius.control },
+  undo: { minHeight: TOUCH_TARGET },
 });

@@ -11,7 +11,7 @@ export const stackOptions = (leave: 'back' | 'close'): StackNavigationOptions =>
   headerTitleAlign: 'center',
   headerTitleStyle: { ...typography.title, fontWeight: 'normal' },
   headerLeftContainerStyle: { paddingStart: space.xs },
-  headerRightContainerStyle: { paddingEnd: space.xs },
+  headerRightContainerStyle: { paddingEnd: space.lg },
   headerLeft: ({ onPress }) =>
     onPress && (
       <IconButton

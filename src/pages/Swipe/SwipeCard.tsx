@@ -16,6 +16,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { EventCard } from '../../../contract/types';
 import { Ticket } from '../../components/Ticket';
 import { useSaves } from '../../reducers/favorites/selectors';
+import { useColors } from '../../theme/colors';
+import { radius } from '../../theme/tokens';
 import { DECIDING_DISTANCE, Stamp } from './Stamp';
 
 export type Verdict = 'save' | 'skip';
@@ -48,6 +50,7 @@ export function SwipeCard({
   onOpen,
 }: Props): ReactElement {
   const { width } = useWindowDimensions();
+  const { ground } = useColors();
   const saves = useSaves(event);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -117,7 +120,7 @@ export function SwipeCard({
       <Animated.View
         testID={isTop ? 'top-card' : undefined}
         aria-hidden={!isTop}
-        style={[StyleSheet.absoluteFill, followFinger]}
+        style={[StyleSheet.absoluteFill, styles.edge, { borderColor: ground }, followFinger]}
       >
         <Ticket event={event} saves={saves} now={now} fills />
         <Stamp verdict="save" x={x} />
@@ -126,3 +129,10 @@ export function SwipeCard({
     </GestureDetector>
   );
 }
+
+const EDGE = 2;
+
+const styles = StyleSheet.create({
+  // Sets a moving card apart from the one beneath it.
+  edge: { margin: -EDGE, borderWidth: EDGE, borderRadius: radius.ticket + EDGE },
+});
