@@ -1,0 +1,32 @@
+import { test as base, expect } from '@playwright/test';
+import { startOpenCage } from '../server/testing/openCage';
+import { startTestServer } from '../server/testing/testServer';
+import { Phone } from './phone';
+
+export const test = base.extend({
+  withOpenCage: [false, { option: true }],
+
+  async openCage({ withOpenCage }, use) {
+    const openCage = withOpenCage ? await startOpenCage() : undefined;
+    await use(openCage);
+    openCage?.close();
+  },
+
+  async server({ openCage }, use) {
+    const server = await startTestServer(openCage?.env);
+    await use(server);
+    await server.close();
+  },
+
+  host: async ({ server }, use) => use(await server.organizer()),
+
+  async phone({ page, server }, use) {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.stack));
+    await use(new Phone(page, server));
+    await page.close();
+    expect(crashes).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,107 @@
+import { expect } from '@playwright/test';
+import { toWallClock } from '../src/utils/time/wallClock';
+import { sidewaysPhoto } from '../server/testing/images';
+
+/** The app in one browser page, driven the way a person would. */
+export class Phone {
+  constructor(page, server) {
+    this.page = page;
+    this.server = server;
+  }
+
+  // Screens under the top one stay mounted, and are hidden from assistive technology.
+  shown = (locator) =>
+    locator.and(this.page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+  text = (text) => this.shown(this.page.getByText(text, { exact: true }));
+  field = (label) => this.shown(this.page.getByLabel(label, { exact: true }));
+  row = (title) => this.page.getByRole('button').filter({ hasText: title });
+  tickets = () => this.shown(this.page.getByTestId('ticket'));
+  topCard = () => this.page.getByTestId('top-card');
+  saves = (label) => this.page.getByRole('img', { name: label, exact: true });
+
+  open = (path = '/') => this.page.goto(this.server.url + path);
+  tap = (name) => this.button(name).click();
+  tab = (name) => this.page.getByRole('tab', { name }).click();
+  choose = (name) => this.page.getByRole('radio', { name }).click();
+  confirm = (name) => this.page.getByRole('alertdialog').getByRole('button', { name }).click();
+  sees = (text) => expect(this.text(text)).toBeVisible();
+  seesNo = (text) => expect(this.text(text)).toHaveCount(0);
+
+  async enterCode(email) {
+    await this.field('E-mail').fill(email);
+    await this.tap('Send code');
+    await this.sees('Check your e-mail');
+    await this.field('Code').fill(this.server.smtp.lastCode(email.trim().toLowerCase()));
+    await expect(this.page.getByText('Check your e-mail')).toHaveCount(0);
+  }
+
+  async signIn(email) {
+    await this.tab('Profile');
+    await this.tap('Sign In');
+    await this.enterCode(email);
+    await this.sees(email);
+  }
+
+  async openAs({ email }) {
+    await this.open();
+    await this.signIn(email);
+  }
+
+  async openEditorAs(organizer) {
+    await this.openAs(organizer);
+    await this.tap('My events');
+    await this.tap('New event');
+  }
+
+  async pickFile(button, buffer) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  }
+
+  wallClockIn = (hours) => toWallClock(this.server.inHours(hours), 'Europe/Zagreb');
+
+  async fillEvent(changes = {}) {
+    await this.pickFile('Choose poster', await sidewaysPhoto(4000, 3000));
+    await expect(this.button('Replace poster')).toBeEnabled();
+    await this.field('Category').selectOption('concert');
+    const fields = {
+      Title: 'Night of brass',
+      Description: 'Three bands until late.',
+      Start: this.wallClockIn(48),
+      End: this.wallClockIn(52),
+      'Venue name': 'Tvornica',
+      Address: 'Ilica 1, 10000 Zagreb',
+      ...changes,
+    };
+    for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
+    await this.field('Address').blur();
+  }
+
+  /** A real touch drag. `whileHeld` runs before the finger lifts. */
+  async drag(locator, { x: byX = 0, y: byY = 0 }, whileHeld = async () => {}) {
+    await locator.hover();
+    const box = await locator.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + Math.min(box.height / 2, 120)];
+    const cdp = await this.page.context().newCDPSession(this.page);
+    const touch = (type, ...touchPoints) =>
+      cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await touch('touchStart', { x, y });
+    for (let step = 1; step <= 10; step++)
+      await touch('touchMove', { x: x + (byX * step) / 10, y: y + (byY * step) / 10 });
+    await whileHeld();
+    await touch('touchEnd');
+  }
+
+  pullToRefresh = (locator) => this.drag(locator, { y: 220 });
+
+  /** Resolves once the device's storage holds this text, or with `held` false, once it does not. */
+  stored = (text, held = true) =>
+    expect
+      .poll(async () =>
+        JSON.stringify(await this.page.context().storageState({ indexedDB: true })).includes(text),
+      )
+      .toBe(held);
+}

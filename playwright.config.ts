@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { browserOptions } from './scripts/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: browserOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Zagreb',
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});
