@@ -40,7 +40,7 @@ export const organizerApi = api.injectEndpoints({
       invalidatesTags: (_event, _error, { id }) => afterEventChange(id),
     }),
     changeStatus: build.mutation<CityEvent, { id: string; to: 'publish' | 'cancel' }>({
-      query: ({ id, to }) => ({ method: 'POST', url: `/events/${id}/${to}`, data: {} }),
+      query: ({ id, to }) => ({ method: 'POST', url: `/events/${id}/${to}` }),
       invalidatesTags: (_event, _error, { id }) => afterEventChange(id),
     }),
     deleteEvent: build.mutation<void, string>({

@@ -8,7 +8,6 @@ import { forgetTokens, readTokens, writeTokens, type StoredTokens } from './toke
 export type Request = Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'timeout'>;
 
 const http = axios.create({
-  baseURL: onServer('/api/v1'),
   timeout: limits.requestTimeoutMs,
   responseType: 'json',
   transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
@@ -17,7 +16,13 @@ const http = axios.create({
 async function attempt<Reply>(request: Request, tokens?: Tokens): Promise<Reply> {
   const authorization = tokens && `Bearer ${tokens.access_token}`;
   try {
-    return (await http.request<Reply>({ ...request, headers: { authorization } })).data;
+    return (
+      await http.request<Reply>({
+        ...request,
+        baseURL: onServer('/api/v1'),
+        headers: { authorization },
+      })
+    ).data;
   } catch (error) {
     throw toFailure(error);
   }

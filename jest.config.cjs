@@ -1,0 +1,23 @@
+const preset = require('@react-native/jest-preset/jest-preset');
+
+const COMPILED_PACKAGES =
+  '@?react-native|@react-navigation|@shopify|@reduxjs|react-redux|redux-remember|immer';
+
+const onPlatform = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { ...preset.haste, defaultPlatform: platform },
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['<rootDir>/src'],
+  setupFiles: ['<rootDir>/jest/setup.js'],
+  moduleNameMapper: {
+    '^moment-timezone$': 'moment-timezone/builds/moment-timezone-with-data-10-year-range',
+    '\\.ttf$': '<rootDir>/jest/font.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${COMPILED_PACKAGES})`],
+});
+
+// A phone outside the region, so that a slip into the device's zone shows.
+process.env.TZ = 'Europe/London';
+
+module.exports = { projects: ['ios', 'android'].map(onPlatform), testTimeout: 120_000 };

@@ -1,0 +1,17 @@
+import { spawnServer } from '../scripts/serverProcess';
+import { peopleOf } from '../server/testing/people';
+import { startSmtp } from '../server/testing/smtp';
+import { createStorage } from '../server/testing/storage';
+
+/** Starts the built server for a test file, and points the app at it. */
+export async function startRealServer() {
+  const [smtp, storage] = [await startSmtp(), await createStorage({ embedded: true })];
+  const server = await spawnServer({ ...storage.env, SMTP_URL: smtp.url });
+  process.env.SERVER_URL = server.url;
+
+  async function close() {
+    await server.stop();
+    await Promise.all([smtp.close(), storage.remove()]);
+  }
+  return { ...peopleOf(server.url, smtp), smtp, close };
+}

@@ -1,0 +1,42 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Node has these and Hermes does not.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale']) {
+  delete Intl[name];
+}
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn() }));
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
+}
+
+// Nothing has a size in Jest, and FlashList draws only what fits.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(2000),
+    measureFirstChildLayout: sized(2000),
+    measureItemLayout: sized(100),
+  };
+});
+
+// RTK Query keeps unused entries for a minute, which must not keep Jest running.
+const { setTimeout } = globalThis;
+globalThis.setTimeout = (callback, ms, ...args) => {
+  const timer = setTimeout(callback, ms, ...args);
+  return ms >= 60_000 ? timer.unref() : timer;
+};

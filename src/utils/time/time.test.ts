@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { latestStart } from '../../../contract/eventRules';
+import { DAY_MS, limits } from '../../../contract/limits';
+import { durationOf, formatDuration, formatStart } from './format';
+import { fromWallClock, toWallClock } from './wallClock';
+
+const ZONES = ['Zagreb', 'Sarajevo', 'Belgrade', 'Ljubljana', 'Podgorica'].map(
+  (city) => `Europe/${city}`,
+);
+
+test('30 October 2027, 23:00 to 05:00, lasts seven hours', () => {
+  const starts_at = fromWallClock('2027-10-30T23:00', 'Europe/Zagreb');
+  const ends_at = fromWallClock('2027-10-31T05:00', 'Europe/Zagreb');
+  expect(formatDuration(durationOf({ starts_at, ends_at }))).toBe('7 h');
+});
+
+test('a skipped time has no instant, and a repeated one is its first', () => {
+  expect(fromWallClock('2027-03-28T02:30', 'Europe/Zagreb')).toBeNull();
+  expect(fromWallClock('2027-10-31T02:30', 'Europe/Zagreb')).toBe('2027-10-31T00:30:00.000Z');
+});
+
+test('a night shows its start, and a longer event its end date too', () => {
+  const start = { starts_at: '2027-06-11T21:00Z', timezone: 'Europe/Zagreb' };
+  expect(formatStart({ ...start, ends_at: '2027-06-12T04:00Z' })).toMatch(/11.* CEST$/);
+  expect(formatStart({ ...start, ends_at: '2027-06-13T20:00Z' })).toMatch(/CEST – .*13/);
+});
+
+// When this fails, the bundled ten years of zone data are running out: update moment-timezone.
+test("the bundled zones agree with Node's, and with each other, up to the latest possible end", () => {
+  const latestEnd = latestStart(Date.now()) + limits.eventDays * DAY_MS;
+  const byNode = new Intl.DateTimeFormat('sv', {
+    timeZone: ZONES[0],
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+  fc.assert(
+    fc.property(
+      fc.integer({ min: Date.now(), max: latestEnd }),
+      fc.constantFrom(...ZONES),
+      (time, zone) => {
+        const wallClock = toWallClock(time, zone);
+        expect(wallClock).toBe(byNode.format(time).replace(' ', 'T'));
+        expect(toWallClock(fromWallClock(wallClock, zone), zone)).toBe(wallClock);
+      },
+    ),
+    { seed: 5, numRuns: 500 },
+  );
+});
