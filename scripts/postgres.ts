@@ -67,20 +67,12 @@ export async function startPostgres(settings: string[] = []): Promise<Postgres> 
     '--no-locale',
   ]);
   start();
-  runPostgresTool('createuser', [
-    '-h',
-    folder,
-    '-p',
-    `${port}`,
-    '-U',
-    'postgres',
-    '-d',
-    '-r',
-    'owner',
-  ]);
+  const asAdmin = ['-h', folder, '-p', `${port}`, '-U', 'postgres'];
+  runPostgresTool('createuser', [...asAdmin, '--createdb', '--createrole', 'owner']);
+  runPostgresTool('createdb', [...asAdmin, '--owner', 'owner', 'events']);
 
   return {
-    url: `postgres://owner@127.0.0.1:${port}/postgres`,
+    url: `postgres://owner@127.0.0.1:${port}/events`,
     start,
     crash,
     remove: () => {

@@ -10,6 +10,7 @@ import { GUEST, type Database } from './db/database';
 import { eventRoutes } from './events/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { ApiError } from './http/apiError';
+import { drainOnClose } from './http/drain';
 import { sendError } from './http/errorHandler';
 import { serveFiles } from './http/files';
 import { organizerRoutes } from './organizers/routes';
@@ -44,8 +45,11 @@ async function api(app: FastifyInstance, settings: Settings, services: Services)
     errorResponseBuilder: (_request, { max }) =>
       new ApiError('rate_limited', { message: `The limit is ${max} requests a minute.` }),
   });
-  // Replies can be a member's own, and the app keeps its own cache.
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ headers }, reply, done) => {
+    // Many clients name a content type even when they send no body, which Fastify would refuse.
+    const hasBody = Number(headers['content-length']) > 0 || headers['transfer-encoding'];
+    if (!hasBody && headers['content-type']) delete headers['content-type'];
+    // Replies can be a member's own, and the app keeps its own cache.
     reply.header('cache-control', 'no-store');
     done();
   });
@@ -65,7 +69,11 @@ export async function buildApp(settings: Settings, services: Services): Promise<
     requestTimeout: 2 * MINUTE_MS,
     logger: { level: 'warn' },
     frameworkErrors: sendError,
+    forceCloseConnections: true,
+    // Closing hooks share this limit; run.ts bounds the whole shutdown instead.
+    pluginTimeout: 0,
   });
+  drainOnClose(app);
   app.setErrorHandler(sendError);
 
   if (settings.trustProxy) {

@@ -87,14 +87,19 @@ export async function openDatabase(
     work: (client: pg.ClientBase) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch((error) => Promise.reject(unavailable(error)));
+    let isBroken = false;
     try {
       if (!setUp.has(client)) {
         await client.query(`${SESSION_SETTINGS}; ${PREPARE_BEGIN_REQUEST}`).catch(rethrow);
         setUp.add(client);
       }
       return await work(client);
+    } catch (error) {
+      isBroken =
+        !embedded && error instanceof ApiError && error.body.code === 'database_unavailable';
+      throw error;
     } finally {
-      client.release();
+      client.release(isBroken);
     }
   }
 

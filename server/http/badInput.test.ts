@@ -101,6 +101,19 @@ test.each([
   expect(await guest.send('GET', path)).toMatchObject(refusal(status, code));
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'an empty body labelled %s is no body',
+  async (type) => {
+    const { id } = await host.published();
+    const headers = { authorization: `Bearer ${host.token}`, 'content-type': type };
+    for (const method of ['PUT', 'DELETE']) {
+      expect((await fetch(`${url}/api/v1/me/favorites/${id}`, { method, headers })).status).toBe(
+        200,
+      );
+    }
+  },
+);
+
 test('no value in any field gives a server error', async () => {
   const bodies = [
     ['PUT', eventPath, { ...host.event(), ticket_url: null, city_id: null }],

@@ -24,6 +24,8 @@ async function readFile(request: FastifyRequest): Promise<Buffer> {
     });
     return await part.toBuffer();
   } catch (error) {
+    // The rest is thrown away, since many clients read no reply until they have sent it all.
+    request.raw.unpipe().resume();
     if (error instanceof ApiError || (error instanceof Error && 'statusCode' in error)) throw error;
     throw new ApiError('bad_request', { message: 'The multipart body is malformed.' });
   }

@@ -1,0 +1,28 @@
+import { onTestFinished } from 'vitest';
+import { freePort } from '../../scripts/postgres';
+import { spawnServer } from '../../scripts/serverProcess';
+import { peopleOf } from './people';
+import { startSmtp } from './smtp';
+import { createStorage } from './storage';
+
+/** Storage, mail and a port for one test, on which it can start the built server again and again. */
+export async function installation(storageOptions = {}) {
+  const [smtp, storage, port] = await Promise.all([
+    startSmtp(),
+    createStorage(storageOptions),
+    freePort(),
+  ]);
+  const env = { ...storage.env, SMTP_URL: smtp.url, PORT: `${port}` };
+  const started = [];
+  onTestFinished(async () => {
+    await Promise.all(started.map((server) => server.stop('SIGKILL')));
+    await Promise.all([smtp.close(), storage.remove()]);
+  });
+
+  async function start(changes = {}) {
+    const server = await spawnServer({ ...env, ...changes });
+    started.push(server);
+    return { ...server, ...peopleOf(server.url, smtp) };
+  }
+  return { env, smtp, port, start };
+}
