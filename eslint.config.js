@@ -56,7 +56,7 @@ export default defineConfig(
     'data',
     'demo-data',
     'test-results',
-    'bench/peer/node_modules',
+    'bench/postgraphile/node_modules',
   ]),
   js.configs.recommended,
   typescript.configs.recommended,
