@@ -85,16 +85,20 @@ export function check<Rules extends AnyObjectSchema>(
   rules: Rules,
   input: object,
 ): Checked<InferType<Rules>> {
-  // yup throws on unknown keys named like Object's methods, so it never sees unknown keys.
-  const known: Record<string, unknown> = {};
-  for (const name in rules.fields) known[name] = (input as Record<string, unknown>)[name];
+  const value: Record<string, unknown> = {};
+  let fields: FieldErrors | undefined;
 
-  try {
-    return { value: rules.validateSync(known, { abortEarly: false, disableStackTrace: true }) };
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    const fields: FieldErrors = {};
-    for (const { path = '', message } of error.inner) fields[path] ??= message as FieldCode;
-    return { fields };
+  // Field by field, because yup's object check throws on keys named like Object's methods.
+  for (const name in rules.fields) {
+    const field = rules.fields[name] as Schema;
+    const given = (input as Record<string, unknown>)[name];
+    try {
+      if (given === undefined && field.spec.optional) value[name] = field.getDefault();
+      else value[name] = field.validateSync(given, { disableStackTrace: true });
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      fields = { ...fields, [name]: error.message as FieldCode };
+    }
   }
+  return fields ? { fields } : { value };
 }

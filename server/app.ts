@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import sql from 'sql-template-tag';
@@ -13,11 +12,12 @@ import { ApiError } from './http/apiError';
 import { drainOnClose } from './http/drain';
 import { sendError } from './http/errorHandler';
 import { serveFiles } from './http/files';
+import { secure } from './http/security';
 import { organizerRoutes } from './organizers/routes';
 import type { Geocoder } from './places/geocoder';
 import { placeRoutes } from './places/routes';
 import { profileRoutes } from './profiles/routes';
-import { isLoopback, type Settings } from './settings';
+import type { Settings } from './settings';
 import type { ImageStore } from './uploads/imageStore';
 import { uploadRoutes } from './uploads/routes';
 
@@ -76,18 +76,7 @@ export async function buildApp(settings: Settings, services: Services): Promise<
   drainOnClose(app);
   app.setErrorHandler(sendError);
 
-  if (settings.trustProxy) {
-    app.addHook('onRequest', (request, _reply, done) => {
-      const isPrivate = request.protocol === 'https' || isLoopback(request.ip);
-      done(isPrivate ? undefined : new ApiError('https_required'));
-    });
-  }
-  await app.register(helmet, {
-    hsts: settings.isPublic,
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
-    },
-  });
+  secure(app, settings);
   await app.register(compress, { globalDecompression: false });
 
   await app.register((scope) => api(scope, settings, services), { prefix: '/api/v1' });

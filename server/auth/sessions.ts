@@ -5,16 +5,16 @@ import type { Database, Run } from '../db/database';
 import { ApiError } from '../http/apiError';
 import { digest, newToken } from './secrets';
 
-type Generation = { session_id: string; generation: number };
+type Generation = { session_id: string; profile_id: string; generation: number };
 
 async function issueTokens(run: Run, after: Generation, now: number): Promise<Tokens> {
   const tokens = { access_token: newToken(), refresh_token: newToken() };
   await run(sql`
     insert into private.tokens
-      (access_hash, refresh_hash, session_id, generation, access_expires_at, refresh_expires_at)
+      (access_hash, refresh_hash, session_id, profile_id, generation, access_expires_at, refresh_expires_at)
     values (
       ${digest(tokens.access_token)}, ${digest(tokens.refresh_token)},
-      ${after.session_id}, ${after.generation + 1},
+      ${after.session_id}, ${after.profile_id}, ${after.generation + 1},
       ${new Date(now + limits.accessTokenMinutes * MINUTE_MS)},
       ${new Date(now + limits.refreshTokenDays * DAY_MS)}
     )`);
@@ -30,7 +30,7 @@ export function startSession(db: Database, email: string): Promise<Tokens> {
         returning id
       )
       insert into private.sessions (profile_id) select id from profile
-      returning id as session_id, used_generation as generation`);
+      returning id as session_id, profile_id, used_generation as generation`);
     return issueTokens(run, session!, db.now());
   });
 }
@@ -54,7 +54,7 @@ export async function refreshSession(db: Database, refreshToken: string): Promis
         and s.id = t.session_id
         and t.generation >= s.used_generation
         and t.refresh_expires_at > ${new Date(db.now())}
-      returning t.session_id, t.generation`);
+      returning t.session_id, t.profile_id, t.generation`);
     return used ? issueTokens(run, used, db.now()) : endSession(run, refreshToken);
   });
   if (!tokens) throw new ApiError('unauthorized');

@@ -1,10 +1,11 @@
+import DataLoader from 'dataloader';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 import { limits } from '../../contract/limits';
 import { ApiError } from '../http/apiError';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
-import { prepared, PREPARE_BEGIN_REQUEST, runAs, type Caller } from './statements';
+import { nameOf, PREPARE_BEGIN_REQUEST, runAs, runTogether, type Caller } from './statements';
 
 export type Clock = () => number;
 export type Run = <Row>(statement: Sql) => Promise<Row[]>;
@@ -13,6 +14,8 @@ export type Database = {
   now: Clock;
   /** Runs one statement as the request role, under row-level security. */
   as: <Row>(caller: Caller, statement: Sql) => Promise<Row[]>;
+  /** Like `as` for a guest, for reads so quick that several can queue on one connection. */
+  readQuickly: <Row>(statement: Sql) => Promise<Row[]>;
   /** Runs one statement as the owner. For sign-in, quotas and housekeeping only. */
   asOwner: Run;
   ownerTransaction: <Result>(work: (run: Run) => Promise<Result>) => Promise<Result>;
@@ -23,6 +26,9 @@ export type Database = {
 
 export const GUEST: Caller = null;
 
+/** Saves wait for the disk, and more of them at once share each flush. */
+export const POOL_SIZE = 16;
+const READS_PER_WRITE = 4;
 const CONNECT_TIMEOUT_MS = 5000;
 const SESSION_SETTINGS = `
   set search_path = public;
@@ -42,13 +48,13 @@ const isRefusal = (error: unknown): boolean =>
 const unavailable = (cause: unknown): ApiError => new ApiError('database_unavailable', { cause });
 
 function rethrow(error: unknown): never {
-  throw isRefusal(error) ? error : unavailable(error);
+  throw error instanceof ApiError || isRefusal(error) ? error : unavailable(error);
 }
 
 const ownerRun =
   (client: pg.ClientBase): Run =>
-  async (statement) =>
-    (await client.query(prepared(statement)).catch(rethrow)).rows;
+  async ({ text, values }) =>
+    (await client.query({ name: nameOf(text), text, values }).catch(rethrow)).rows;
 
 async function inTransaction<Result>(
   client: pg.ClientBase,
@@ -71,20 +77,22 @@ export async function openDatabase(
 ): Promise<Database> {
   // Imported on demand, so that a server on PostgreSQL does not load it.
   const embedded = databaseUrl ? null : await (await import('./embedded')).openEmbedded(dataDir);
-  const pool = new pg.Pool(
-    embedded?.config ?? {
+  const pool = new pg.Pool({
+    pipeline: true,
+    ...(embedded?.config ?? {
       connectionString: databaseUrl,
+      max: POOL_SIZE,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
-    },
-  );
+    }),
+  });
   // The pool drops a broken connection, and the query that was using it reports the error.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
   const setUp = new WeakSet<pg.ClientBase>();
   async function withClient<Result>(
-    work: (client: pg.ClientBase) => Promise<Result>,
+    work: (client: pg.PoolClient) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch((error) => Promise.reject(unavailable(error)));
     let isBroken = false;
@@ -103,6 +111,13 @@ export async function openDatabase(
     }
   }
 
+  // Waking PostgreSQL costs more than a list's whole reply, so reads that arrive in one turn of
+  // the event loop go out in one write. Each is still its own statement and transaction.
+  const quickReads = new DataLoader<Sql, unknown[]>(
+    (statements) => withClient((client) => runTogether(client, now(), statements)),
+    { cache: false, maxBatchSize: READS_PER_WRITE, batchScheduleFn: setImmediate },
+  );
+
   async function close(): Promise<void> {
     await pool.end();
     await embedded?.close();
@@ -120,6 +135,8 @@ export async function openDatabase(
     now,
     as: <Row>(caller: Caller, statement: Sql) =>
       withClient((client) => runAs<Row>(client, caller, now(), statement).catch(rethrow)),
+    readQuickly: <Row>(statement: Sql) =>
+      quickReads.load(statement).catch(rethrow) as Promise<Row[]>,
     asOwner: (statement) => withClient((client) => ownerRun(client)(statement)),
     ownerTransaction: (work) =>
       withClient((client) => inTransaction(client, () => work(ownerRun(client)))),

@@ -1,39 +1,69 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { rangeSpan } from '../../contract/days';
-import { DAY_MS, limits } from '../../contract/limits';
+import { limits } from '../../contract/limits';
 import type { Category, City, DateRange, OrganizerTab } from '../../contract/types';
-import { readCursor, type PageRequest } from '../http/paging';
+import { pageOf, readCursor, type PageRequest } from '../http/paging';
 import { cardJson, eventJson } from './json';
 
 export type EventFilter = { city: City; categories: Category[]; range: DateRange };
 
-const iso = (time: number): string => new Date(time).toISOString();
+const at = (time: number | string): Sql => sql`${new Date(time).toISOString()}::timestamptz`;
 
-/** Published and not ended. No event is longer than the limit, which bounds the index scan. */
-export const isListedAt = (time: number): Sql => sql`
-  status = 'published'
-  and ends_at >= ${iso(time)}
-  and starts_at >= ${iso(time - limits.eventDays * DAY_MS)}`;
+const LONGEST = raw(`interval '${limits.eventDays * 24} hours'`);
 
-function matches({ city, categories, range }: EventFilter, now: number): Sql {
+// PostgreSQL sets up every column at every step of a plan, even one that nothing reads.
+const LISTED_COLUMNS = sql`
+  id, title, category, status, starts_at, ends_at, timezone, venue_name, city_id, save_count,
+  poster_id, published_at`;
+
+/** Ends each half of `listedEvents`. A constant limit keeps the planner on the index. */
+export const SOONEST_FIRST = raw(`order by starts_at, id limit ${limits.pageItems + 1}`);
+
+/**
+ * A city's published events that have not ended by a time, narrowed by `rest`. Short and long
+ * events are each read from the earliest start that such an event can have.
+ */
+export function listedEvents(cityId: Sql, time: number, rest: Sql): Sql {
+  const from = at(time);
+  const half = (isLong: Sql, longest: Sql): Sql => sql`(
+    select ${LISTED_COLUMNS} from events
+    where city_id = ${cityId} and status = 'published' and is_long = ${isLong}
+      and ends_at >= ${from} and starts_at >= ${from} - ${longest} ${rest}
+  )`;
+  return sql`(${half(sql`false`, sql`interval '24 hours'`)} union all ${half(sql`true`, LONGEST)}) listed`;
+}
+
+function matching({ city, categories, range }: EventFilter, now: number, rest = empty): Sql {
   const { from, to } = rangeSpan(range, now, city.timezone);
   // An event that ends just as a later span begins is not in it.
   const earliestEnd = from > now ? from + 1 : now;
-  return sql`
-    city_id = ${city.id} and ${isListedAt(earliestEnd)}
-    ${to === null ? empty : sql`and starts_at < ${iso(to)}`}
-    ${categories.length === 0 ? empty : sql`and category = any(${categories}::text[])`}`;
+  return listedEvents(
+    sql`${city.id}`,
+    earliestEnd,
+    sql`
+      ${to === null ? empty : sql`and starts_at < ${at(to)}`}
+      ${categories.length === 0 ? empty : sql`and category = any(${categories}::text[])`}
+      ${rest}`,
+  );
 }
 
 export function listByDate(filter: EventFilter, page: PageRequest, now: number): Sql {
   const [start, id] = readCursor(page, ['time', 'id']);
+  const after = id ? sql`and (starts_at, id) > (${at(start!)}, ${id}::uuid)` : empty;
+  const rows = sql`select * from ${matching(filter, now, sql`${after} ${SOONEST_FIRST}`)} order by starts_at, id`;
+  return pageOf({ rows, item: cardJson, keys: sql`starts_at, id` }, page);
+}
+
+/** Orders rows of `rank, tiebreak, id` while they are narrow, and then fetches a page's events. */
+function byRank(ranked: Sql, [rank, start, id]: (string | number)[], { limit }: PageRequest): Sql {
   return sql`
-    select ${cardJson}::text as item, json_build_array(starts_at, id)::text as position
-    from events e
-    where ${matches(filter, now)}
-      ${id ? sql`and (starts_at, id) > (${start}::timestamptz, ${id}::uuid)` : empty}
-    order by starts_at, id
-    limit ${page.limit + 1}`;
+    select events.*, top.rank, top.tiebreak from (
+      select * from (${ranked}) ranked
+      ${id ? sql`where (rank, tiebreak, id) > (${rank}::float8, ${at(start!)}, ${id}::uuid)` : empty}
+      order by rank, tiebreak, id
+      limit ${limit + 1}
+    ) top, lateral (select * from events where id = top.id offset 0) events
+    order by top.rank, top.tiebreak, top.id`;
 }
 
 /**
@@ -41,51 +71,32 @@ export function listByDate(filter: EventFilter, page: PageRequest, now: number):
  * repeats or goes missing while people save. The cards still show the current counts.
  */
 export function listByHotScore(filter: EventFilter, page: PageRequest, now: number): Sql {
-  const [rankedAt = iso(now), seen = null, rank, start, id] = readCursor(page, [
+  const [rankedAt = now, seen = null, ...last] = readCursor(page, [
     'time',
     'snapshot',
     'number',
     'time',
     'id',
   ]);
-  const at = sql`${rankedAt}::timestamptz`;
   const snapshot = sql`coalesce(${seen}::pg_snapshot, pg_current_snapshot())`;
-  const after = sql`(rank, starts_at, id) > (${rank}::float8, ${start}::timestamptz, ${id}::uuid)`;
-  return sql`
-    select ${cardJson}::text as item,
-      json_build_array(${at}, ${snapshot}, top.rank, top.starts_at, top.id)::text as position
-    from (
-      select * from (
-        select id, starts_at,
-          -hot_score(save_count - coalesce(since.change, 0), published_at, starts_at, ${at}) as rank
-        from events left join save_changes_since(${snapshot}) since on since.event_id = id
-        where ${matches(filter, now)}
-      ) ranked
-      ${id ? sql`where ${after}` : empty}
-      order by rank, starts_at, id
-      limit ${page.limit + 1}
-    ) top, lateral (select * from events where id = top.id offset 0) e
-    order by top.rank, top.starts_at, top.id`;
+  const ranked = sql`
+    select id, starts_at as tiebreak,
+      -hot_score(save_count - coalesce(since.change, 0), published_at, starts_at, ${at(rankedAt)}) as rank
+    from ${matching(filter, now)}
+    left join save_changes_since(${snapshot}) since on since.event_id = id`;
+  const keys = sql`${at(rankedAt)}, ${snapshot}, rank, tiebreak, id`;
+  return pageOf({ rows: byRank(ranked, last, page), item: cardJson, keys }, page);
 }
 
 /** Whole events: the coming ones soonest first, then the ended ones latest first. */
 function listUpcomingFirst(source: Sql, page: PageRequest, now: number): Sql {
-  const [rankedAt = iso(now), rank, id] = readCursor(page, ['time', 'number', 'id']);
-  const at = sql`${rankedAt}::timestamptz`;
-  return sql`
-    select ${eventJson}::text as item, json_build_array(${at}, top.rank, top.id)::text as position
-    from (
-      select * from (
-        select id,
-          case when ends_at < ${at} then 1e12 - date_part('epoch', ends_at)
-            else date_part('epoch', coalesce(starts_at, events.created_at)) end as rank
-        from ${source}
-      ) ranked
-      ${id ? sql`where (rank, id) > (${rank}::float8, ${id}::uuid)` : empty}
-      order by rank, id
-      limit ${page.limit + 1}
-    ) top, lateral (select * from events where id = top.id offset 0) e
-    order by top.rank, top.id`;
+  const [rankedAt = now, ...last] = readCursor(page, ['time', 'number', 'time', 'id']);
+  const ranked = sql`
+    select id, coalesce(starts_at, events.created_at::timestamptz(3)) as tiebreak,
+      case when ends_at < ${at(rankedAt)} then date_part('epoch', ${at(rankedAt)} - ends_at) else 0 end as rank
+    from ${source}`;
+  const keys = sql`${at(rankedAt)}, rank, tiebreak, id`;
+  return pageOf({ rows: byRank(ranked, last, page), item: eventJson, keys }, page);
 }
 
 export const listFavorites = (page: PageRequest, now: number): Sql =>
@@ -96,7 +107,7 @@ export function listOwnEvents(
   page: PageRequest,
   now: number,
 ): Sql {
-  const isOn = sql`status = 'published' and ends_at >= ${iso(now)}`;
+  const isOn = sql`status = 'published' and ends_at >= ${at(now)}`;
   const tabs: Record<OrganizerTab, Sql> = {
     drafts: sql`status = 'draft'`,
     published: isOn,

@@ -58,7 +58,7 @@ export async function storeEvent(
       caller,
       sql`
         insert into events as e (id, ${columns}) values (${id}, ${values})
-        on conflict (id) do update set (${columns}) = (${values})
+        on conflict (id) do update set (${columns}, updated_at) = (${values}, request_time())
         returning ${eventJson} as event`,
     );
     return row!.event;

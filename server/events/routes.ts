@@ -14,7 +14,7 @@ import { GUEST } from '../db/database';
 import { invalidFields } from '../http/apiError';
 import { member, memberOrGuest } from '../http/caller';
 import { asObject, eventIdOf, parse } from '../http/input';
-import { pageFields, sendPage, type ListedRow } from '../http/paging';
+import { pageFields, sendPage, type PageRow } from '../http/paging';
 import { citiesById } from '../places/cities';
 import { publishEvent, saveEvent } from './editing';
 import { listByDate, listByHotScore, listOwnEvents } from './lists';
@@ -50,19 +50,17 @@ export function eventRoutes(app: FastifyInstance, services: Services): void {
       categories: parseCategories(query.categories),
       range: query.range ?? 'all',
     };
-    const list = query.sort === 'hot' ? listByHotScore : listByDate;
-    return sendPage(
-      reply,
-      await db.as<ListedRow>(GUEST, list(filter, query, db.now())),
-      query.limit,
-    );
+    const page = await (query.sort === 'hot'
+      ? db.as<PageRow>(GUEST, listByHotScore(filter, query, db.now()))
+      : db.readQuickly<PageRow>(listByDate(filter, query, db.now())));
+    return sendPage(reply, page);
   });
 
   app.get('/me/events', async (request, reply) => {
     const caller = member(request);
     const query = parse(ownListQuery, request.query);
-    const rows = await db.as<ListedRow>(caller, listOwnEvents(query.tab, query, db.now()));
-    return sendPage(reply, rows, query.limit);
+    const rows = await db.as<PageRow>(caller, listOwnEvents(query.tab, query, db.now()));
+    return sendPage(reply, rows);
   });
 
   app.get('/events/:id', (request): Promise<CityEvent> => {

@@ -6,7 +6,7 @@ import type { Services } from '../app';
 import { listFavorites } from '../events/lists';
 import { member } from '../http/caller';
 import { eventIdOf, parse } from '../http/input';
-import { pageFields, sendPage, type ListedRow } from '../http/paging';
+import { pageFields, sendPage, type PageRow } from '../http/paging';
 
 const listQuery = object(pageFields);
 
@@ -14,11 +14,7 @@ export function favoriteRoutes(app: FastifyInstance, { db }: Services): void {
   app.get('/me/favorites', async (request, reply) => {
     const caller = member(request);
     const page = parse(listQuery, request.query);
-    return sendPage(
-      reply,
-      await db.as<ListedRow>(caller, listFavorites(page, db.now())),
-      page.limit,
-    );
+    return sendPage(reply, await db.as<PageRow>(caller, listFavorites(page, db.now())));
   });
 
   app.route({

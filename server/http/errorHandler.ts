@@ -11,6 +11,13 @@ const REFUSED = 'CE001';
 const byConstraint: Record<string, () => ApiError> = {
   profiles_home_city_id_fkey: () => invalidFields({ home_city_id: 'unknown_city' }),
   organizers_city_id_fkey: () => invalidFields({ city_id: 'unknown_city' }),
+  events_poster_id_fkey: () => invalidFields({ poster_url: 'not_your_upload' }),
+  organizers_logo_id_fkey: () => invalidFields({ logo_url: 'not_your_upload' }),
+  favorites_event_id_fkey: () => new ApiError('not_found'),
+  // The account was deleted just after the request's token was read.
+  favorites_profile_id_fkey: () => new ApiError('unauthorized'),
+  organizers_profile_id_fkey: () => new ApiError('unauthorized'),
+  uploads_profile_id_fkey: () => new ApiError('unauthorized'),
   organizers_profile_id_key: () => new ApiError('already_organizer'),
   // The rules were checked against a state that another request has changed since.
   public_events_are_complete: () =>

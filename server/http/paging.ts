@@ -1,11 +1,12 @@
 import type { FastifyReply } from 'fastify';
+import sql, { type Sql } from 'sql-template-tag';
 import { number } from 'yup';
 import { isIsoTime, isUuid, text } from '../../contract/fields';
 import { limits } from '../../contract/limits';
 import { invalidFields } from './apiError';
 
-/** One row of a list: its JSON, and the JSON array of the keys that it is ordered by. */
-export type ListedRow = { item: string; position: string };
+/** A page's items as JSON, and the JSON array of its last item's keys when more follow. */
+export type PageRow = { items: string | null; position: string | null };
 
 export type PageRequest = { limit: number; cursor?: string | null };
 
@@ -56,12 +57,26 @@ export function readCursor({ cursor }: PageRequest, kinds: KeyKind[]): (string |
   return keys;
 }
 
-/** Sends JSON that the database built, without parsing it. Takes one row more than the page. */
-export function sendPage(reply: FastifyReply, rows: ListedRow[], limit: number): FastifyReply {
-  const page = rows.slice(0, limit);
-  const last = rows.length > limit ? page.at(-1) : undefined;
-  const cursor = last ? `"${Buffer.from(last.position).toString('base64url')}"` : 'null';
+export type Listing = {
+  /** In order, and with no limit. */
+  rows: Sql;
+  /** These two read one of the rows, named `e`. */
+  item: Sql;
+  keys: Sql;
+};
+
+/** A statement that gives one `PageRow`. It reads one row past the page to learn if more follow. */
+export const pageOf = ({ rows, item, keys }: Listing, { limit }: PageRequest): Sql => sql`
+  select
+    string_agg(${item}::text, ',') filter (where n <= ${limit}) as items,
+    case when count(*) > ${limit}
+      then min(json_build_array(${keys})::text) filter (where n = ${limit}) end as position
+  from (select *, row_number() over (rows current row) as n from (${rows} limit ${limit + 1}) listed) e`;
+
+/** Sends the JSON that the database built, without parsing it. */
+export function sendPage(reply: FastifyReply, [page]: PageRow[]): FastifyReply {
+  const cursor = page?.position ? `"${Buffer.from(page.position).toString('base64url')}"` : 'null';
   return reply
     .type('application/json; charset=utf-8')
-    .send(`{"items":[${page.map((row) => row.item).join(',')}],"next_cursor":${cursor}}`);
+    .send(`{"items":[${page?.items ?? ''}],"next_cursor":${cursor}}`);
 }

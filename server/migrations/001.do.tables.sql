@@ -61,6 +61,7 @@ create table events (
   ends_at timestamptz(3),
   published_at timestamptz,
   save_count integer not null default 0,
+  is_long boolean generated always as (ends_at - starts_at > interval '24 hours') stored,
   status event_status not null default 'draft',
   category category,
   city_id text references cities,
@@ -76,10 +77,12 @@ create table events (
   created_at timestamptz not null,
   updated_at timestamptz not null,
   description text
-);
+) with (fillfactor = 85); -- Room on each page lets a save update its event without touching an index.
 create index on events (organizer_id);
 create index on events (poster_id);
-create index events_listed on events (city_id, starts_at, id, ends_at, category)
+-- Lists skip ended events by how long ago a running one can have started. Nearly all events are
+-- short, so keeping the long ones apart makes that one day instead of fourteen.
+create index events_listed on events (city_id, is_long, starts_at, id, ends_at, category)
   where status = 'published';
 
 create table favorites (
@@ -118,6 +121,7 @@ create table private.tokens (
   access_hash bytea primary key,
   refresh_hash bytea not null unique,
   session_id uuid not null references private.sessions on delete cascade,
+  profile_id uuid not null,
   generation integer not null,
   access_expires_at timestamptz not null,
   refresh_expires_at timestamptz not null

@@ -31,18 +31,16 @@ return (select id from organizers where profile_id = current_profile_id());
 create function private.profile_lock(profile_id uuid) returns bigint language sql immutable
 return uuid_hash_extended(profile_id, 0);
 
+-- Account deletion takes the member's lock alone, so it waits for their requests under way.
 create function private.authenticate(token_hash bytea, at timestamptz) returns uuid
 language plpgsql as $$
 declare
   caller uuid;
 begin
-  select s.profile_id into caller
-  from private.tokens t join private.sessions s on s.id = t.session_id
-  where t.access_hash = token_hash and t.access_expires_at > at;
+  select profile_id into caller from private.tokens
+  where access_hash = token_hash and access_expires_at > at;
 
-  -- Account deletion holds this lock alone, so no request of the member's overlaps it.
-  perform pg_advisory_xact_lock_shared(private.profile_lock(caller));
-  if not exists (select from public.profiles where id = caller) then
+  if not found or not pg_try_advisory_xact_lock_shared(private.profile_lock(caller)) then
     perform public.refuse('unauthorized');
   end if;
   return caller;
@@ -78,7 +76,7 @@ grant
   insert (id, title, description, category, poster_id, ticket_url, starts_at, ends_at,
     venue_name, address, lat, lng, precision, city_id, timezone),
   update (title, description, category, poster_id, ticket_url, starts_at, ends_at,
-    venue_name, address, lat, lng, precision, city_id, timezone),
+    venue_name, address, lat, lng, precision, city_id, timezone, updated_at),
   delete
   on events to city_events_request;
 grant insert (event_id), delete on favorites to city_events_request;
@@ -111,11 +109,11 @@ begin
   if upload_id is not null and not exists (select from public.uploads where id = upload_id) then
     perform public.refuse('not_your_upload', tg_argv[1]);
   end if;
-  return new;
+  return null;
 end
 $$;
 
-create trigger require_own_poster before insert or update of poster_id on events
+create trigger require_own_poster after insert or update of poster_id on events
   for each row execute function private.require_own_upload('poster_id', 'poster_url');
-create trigger require_own_logo before insert or update of logo_id on organizers
+create trigger require_own_logo after insert or update of logo_id on organizers
   for each row execute function private.require_own_upload('logo_id', 'logo_url');

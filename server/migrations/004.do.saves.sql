@@ -1,27 +1,20 @@
--- Locks the event first, so a save and a cancel or delete happen in one order or the other.
-create function private.guard_save() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  state text;
-begin
-  select status into state from events where id = new.event_id for no key update;
-  if state = 'published' then return new; end if;
-  perform refuse(case state when 'cancelled' then 'event_cancelled' else 'not_found' end);
-end
-$$;
-
-create trigger guard_save before insert on favorites
-  for each row execute function private.guard_save();
-
+-- The update locks the event, so a save and a cancel or delete happen in one order or the other.
 create function private.count_save() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  saved_id uuid := coalesce(new.event_id, old.event_id);
   step integer := case tg_op when 'INSERT' then 1 else -1 end;
 begin
-  update events set save_count = save_count + step where id = saved_id;
+  with counted as (
+    update events set save_count = save_count + step
+    where id = coalesce(new.event_id, old.event_id) and (step < 0 or status = 'published')
+    returning id
+  )
   insert into private.save_changes (changed_at, event_id, change)
-  values (request_time(), saved_id, step);
+  select request_time(), id, step from counted;
+
+  if not found then
+    perform refuse_save((select status from events where id = new.event_id));
+  end if;
   return null;
 end
 $$;
@@ -29,15 +22,27 @@ $$;
 create trigger count_save after insert or delete on favorites
   for each row execute function private.count_save();
 
+create function refuse_save(status text) returns void language plpgsql as $$
+begin
+  perform public.refuse(case status when 'cancelled' then 'event_cancelled' else 'not_found' end);
+end
+$$;
+
 -- A function, because a single statement cannot see what its own trigger wrote.
 create function set_saved(saved_id uuid, saved boolean) returns integer language plpgsql as $$
+declare
+  state text;
+  saves integer;
 begin
   if saved then
     insert into public.favorites (event_id) values (saved_id) on conflict do nothing;
   else
     delete from public.favorites where event_id = saved_id;
   end if;
-  return coalesce((select save_count from public.events where id = saved_id), 0);
+
+  select status, save_count into state, saves from public.events where id = saved_id;
+  if saved and state <> 'published' then perform public.refuse_save(state); end if;
+  return coalesce(saves, 0);
 end
 $$;
 

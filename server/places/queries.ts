@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { City } from '../../contract/types';
 import { GUEST, type Database, type Run } from '../db/database';
-import { isListedAt } from '../events/lists';
+import { listedEvents, SOONEST_FIRST } from '../events/lists';
 import { cities } from './cities';
 
 /** Brings the table that other rows refer to in line with the extract. */
@@ -28,9 +28,8 @@ export async function citiesWithEvents(db: Database): Promise<City[]> {
         select (select min(city_id) from events where status = 'published' and city_id > hop.city_id)
         from hop where city_id is not null
       )
-      select hop.city_id from hop, lateral (
-        select from events where city_id = hop.city_id and ${isListedAt(db.now())}
-        order by starts_at desc limit 1
+      select city_id from hop, lateral (
+        select from ${listedEvents(sql`hop.city_id`, db.now(), SOONEST_FIRST)} limit 1
       ) upcoming`,
   );
   const ids = new Set(rows.map((row) => row.city_id));

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import type { Profile } from '../../contract/types';
 import type { Database } from '../db/database';
 import type { Caller } from '../db/statements';
+import { ApiError } from '../http/apiError';
 import { findOwnOrganizer } from '../organizers/queries';
 import { citiesById } from '../places/cities';
 
@@ -12,7 +13,8 @@ async function readOwnRow(db: Database, member: Buffer): Promise<StoredProfile> 
     member,
     sql`select row_to_json(profiles) as profile from profiles`,
   );
-  return row!.profile;
+  if (!row) throw new ApiError('unauthorized');
+  return row.profile;
 }
 
 export const requireProfileId = async (db: Database, member: Buffer): Promise<string> =>
