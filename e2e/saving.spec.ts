@@ -103,6 +103,18 @@ test('the deck deals every unsaved card once while scores move, and Restart brin
   await expect(page.getByRole('heading', { name: /Card 2[24]\./ })).toBeVisible();
 });
 
+test('opening the Swipe tab again deals in the present order', async ({ phone, server, host }) => {
+  await host.published({ title: 'Sooner' });
+  const later = await host.published({ title: 'Later hit', starts_at: server.inHours(49) });
+  await phone.open('/swipe');
+  await expect(phone.topCard()).toContainText('Sooner');
+
+  await phone.tab('Profile');
+  await saveAll(host, later);
+  await phone.tab('Swipe');
+  await expect(phone.topCard()).toContainText('Later hit');
+});
+
 test('a save shows before the server answers, and a refused one is undone', async ({
   phone,
   page,

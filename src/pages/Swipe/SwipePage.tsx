@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactElement } from 'react';
 import { BrowseHeader, NoEvents } from '../../components/BrowseHeader';
 import { Message, Waiting } from '../../components/Message';
-import type { PageProps } from '../../navigation/routes';
+import type { PageProps, TabRoutes } from '../../navigation/routes';
 import { deckRestarted } from '../../reducers/browse/slice';
 import { useBrowse } from '../../reducers/browse/useBrowse';
 import { useAppDispatch } from '../../reducers/hooks';
@@ -15,6 +16,10 @@ export function SwipePage({ navigation }: PageProps<'Swipe'>): ReactElement {
   const now = useNow();
   const browse = useBrowse();
   const { list, cards } = useDeck(now);
+
+  // Opening the tab deals in the present order. Coming back from a card's page leaves it on top.
+  const tab = navigation.getParent<BottomTabNavigationProp<TabRoutes>>();
+  useEffect(() => tab.addListener('tabPress', list.retry), [tab, list.retry]);
 
   async function restart(): Promise<void> {
     await list.refresh();

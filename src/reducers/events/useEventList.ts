@@ -10,10 +10,7 @@ import { eventsApi } from './endpoints';
 /** The chosen city's events under the chosen filters: the stored ones first, then the server's. */
 export function useEventList(sort: EventSort, now: number): PagedList<EventCard> {
   const args = { city: useAppSelector(selectCity).id, ...useAppSelector(selectFilters), sort };
-  // Coming back to the app must not reshuffle the deck under a finger.
-  const list = usePagedList(
-    eventsApi.useListEventsInfiniteQuery(args, { refetchOnFocus: sort === 'date' }),
-  );
+  const list = usePagedList(eventsApi.useListEventsInfiniteQuery(args));
   const cached = useAppSelector((state) =>
     list.items ? undefined : selectCachedList(state, args),
   );
