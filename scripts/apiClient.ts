@@ -1,4 +1,5 @@
 // A small client for the HTTP API, for the demo, the benchmark and the tests.
+import { HOUR_MS } from '../contract/limits';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- each caller knows its route's shape
 export type Answer<Body = any> = { status: number; headers: Headers; body: Body };
@@ -30,9 +31,12 @@ export class ApiClient {
     throw new Error(`${method} ${path} gave ${answer.status}: ${JSON.stringify(answer.body)}`);
   }
 
-  async signIn(email: string, readCode: (email: string) => string): Promise<ApiClient> {
+  async signIn(
+    email: string,
+    readCode: (email: string) => string | Promise<string>,
+  ): Promise<ApiClient> {
     await this.ok('POST', '/auth/code', { email });
-    const tokens = await this.ok('POST', '/auth/verify', { email, code: readCode(email) });
+    const tokens = await this.ok('POST', '/auth/verify', { email, code: await readCode(email) });
     return new ApiClient(this.serverUrl, tokens.access_token);
   }
 
@@ -47,3 +51,15 @@ export function fileForm(bytes: Uint8Array): FormData {
   form.set('file', new Blob([new Uint8Array(bytes)]), 'image');
   return form;
 }
+
+/** A body that can be published: a concert in Zagreb that starts 48 hours after `now`. */
+export const exampleEvent = (poster_url: string, now = Date.now()): object => ({
+  title: 'Jazz by the river',
+  description: 'A quartet plays until late.',
+  category: 'concert',
+  starts_at: new Date(now + 48 * HOUR_MS).toISOString(),
+  ends_at: new Date(now + 51 * HOUR_MS).toISOString(),
+  venue_name: 'Močvara',
+  address: 'Ilica 1, 10000 Zagreb',
+  poster_url,
+});

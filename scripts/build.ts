@@ -3,8 +3,9 @@ import { rm } from 'node:fs/promises';
 import { build as bundle } from 'esbuild';
 import { build as buildWeb } from 'vite';
 
+console.log('Building…');
 await rm('dist', { recursive: true, force: true });
-await buildWeb({ configFile: 'web/vite.config.ts', logLevel: 'warn' });
+await buildWeb({ configFile: 'web/vite.config.ts', logLevel: 'error' });
 await bundle({
   entryPoints: { server: 'server/main.ts' },
   outdir: 'dist',

@@ -77,7 +77,8 @@ export async function buildApp(settings: Settings, services: Services): Promise<
   app.setErrorHandler(sendError);
 
   secure(app, settings);
-  await app.register(compress, { globalDecompression: false });
+  // A page of cards compresses faster in one call than through a stream.
+  await app.register(compress, { globalDecompression: false, syncThreshold: 32 * 1024 });
 
   await app.register((scope) => api(scope, settings, services), { prefix: '/api/v1' });
   await serveFiles(app, services.images.folder);

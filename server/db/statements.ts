@@ -39,14 +39,17 @@ function inOneWrite<Result>(connection: pg.Connection, send: () => Result): Resu
 type Callback = (error: Error | undefined, results: unknown) => void;
 
 // pg's types declare `submit` as a property, which a subclass could not extend.
-declare class QueryWithMethods {
-  constructor(text: string, values: unknown[], callback: Callback);
+const Query = pg.Query as unknown as new (
+  text: string,
+  values: unknown[],
+  callback: Callback,
+) => {
   name: string;
   submit(connection: pg.Connection): unknown;
-}
+};
 
 /** Sends `begin_request` ahead of its statement, under one Sync: one trip and one transaction. */
-class RequestQuery extends (pg.Query as unknown as typeof QueryWithMethods) {
+class RequestQuery extends Query {
   constructor(
     private readonly identity: [Caller, time: string],
     { text, values }: Sql,

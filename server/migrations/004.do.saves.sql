@@ -57,7 +57,9 @@ $$;
 -- Floats throughout: numeric arithmetic is ten times slower here.
 create function hot_score(saves bigint, published_at timestamptz, starts_at timestamptz, at timestamptz)
 returns double precision language sql immutable
-return saves
+return case when saves = 0 then 0 else
+  saves
   / power(greatest(date_part('epoch', at - published_at), 0) / 3600 + 2, 1.5::double precision)
   * case when starts_at >= at and starts_at - at <= interval '24 hours'
-      then 1.5::double precision else 1 end;
+      then 1.5::double precision else 1 end
+end;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '../../contract/limits';
-import { ApiClient, fileForm } from '../../scripts/apiClient';
+import { ApiClient, exampleEvent, fileForm } from '../../scripts/apiClient';
 import { plainImage } from './images';
 
 export const newEmail = () => `${randomUUID()}@example.com`;
@@ -24,17 +24,7 @@ export function peopleOf(url, smtp, now = Date.now) {
       ...details,
     });
     const poster = await upload(client);
-    const event = (changes = {}) => ({
-      title: 'Jazz by the river',
-      description: 'A quartet plays until late.',
-      category: 'concert',
-      starts_at: inHours(48),
-      ends_at: inHours(51),
-      venue_name: 'Močvara',
-      address: 'Ilica 1, 10000 Zagreb',
-      poster_url: poster,
-      ...changes,
-    });
+    const event = (changes = {}) => ({ ...exampleEvent(poster, now()), ...changes });
     return Object.assign(client, {
       poster,
       event,

@@ -1,0 +1,58 @@
+// Installs the package outside the checkout, from a tarball and from git, and uses each install.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { drawPoster } from '../demo/poster';
+import { samples } from '../demo/samples';
+import { ApiClient, exampleEvent, fileForm } from './apiClient';
+import { spawnServer } from './serverProcess';
+
+const scratch = mkdtempSync(join(tmpdir(), 'city-events-package-'));
+const npm = (args: string[], cwd?: string): unknown =>
+  execFileSync('npm', [...args, '--loglevel=error'], {
+    cwd,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+
+async function publishAndFind(folder: string): Promise<void> {
+  const command = [join(folder, 'node_modules/.bin/city-events')];
+  const server = await spawnServer({ DATA_DIR: join(folder, 'data') }, command);
+  try {
+    const guest = new ApiClient(server.url);
+    const organizer = await guest.signIn('ana@example.com', server.printedCode);
+    await organizer.ok('POST', '/me/organizer', { display_name: 'Ana', city_id: 'split-hr' });
+    const poster = await organizer.ok(
+      'POST',
+      '/uploads',
+      fileForm(await drawPoster(samples[0]!, 0)),
+    );
+    const { id } = await organizer.publish(exampleEvent(poster.url));
+    assert.equal((await guest.ok('GET', '/events?city=zagreb-hr')).items[0].id, id);
+
+    const page = await (await fetch(`${server.url}/events/${id}`)).text();
+    for (const path of [poster.thumb_url, /\/assets\/[^"]+\.js/.exec(page)?.[0]]) {
+      assert.equal((await fetch(server.url + path)).status, 200);
+    }
+  } finally {
+    await server.stop();
+  }
+}
+
+npm(['pack', '--pack-destination', scratch]);
+const sources = {
+  tarball: join(scratch, readdirSync(scratch)[0]!),
+  git: `git+${pathToFileURL('.')}`,
+};
+
+for (const [name, source] of Object.entries(sources)) {
+  const folder = join(scratch, name);
+  mkdirSync(folder);
+  writeFileSync(join(folder, 'package.json'), '{}');
+  npm(['install', source], folder);
+  await publishAndFind(folder);
+  console.log(`Installed from ${name}: an event was published and found`);
+}
+rmSync(scratch, { recursive: true });
