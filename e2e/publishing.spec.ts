@@ -27,9 +27,9 @@ test('check 2: registering lands on My Events with empty tabs, and can be edited
   await phone.tap('Register');
 
   await phone.sees('Nothing published yet');
-  await phone.tap('Drafts');
+  await phone.choose('Drafts');
   await phone.sees('No drafts');
-  await phone.tap('Past/Cancelled');
+  await phone.choose('Past/Cancelled');
   await phone.sees('No past or cancelled events');
 
   await phone.tap('Back');
@@ -49,7 +49,7 @@ test('check 3: a past start is an inline error, and the draft stays a draft', as
   await host.draft({ title: 'Too late', starts_at: server.inHours(-2) });
   await phone.openAs(host);
   await phone.tap('My events');
-  await phone.tap('Drafts');
+  await phone.choose('Drafts');
   await phone.row('Too late').click();
   await phone.tap('Publish');
 

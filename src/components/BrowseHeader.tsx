@@ -20,6 +20,9 @@ type Props = {
   open: (screen: 'CityPicker' | 'FilterSheet') => void;
 };
 
+const isFiltered = ({ range, categories }: Filters): boolean =>
+  range !== 'all' || categories.length > 0;
+
 export function BrowseHeader({
   city,
   filters,
@@ -27,7 +30,6 @@ export function BrowseHeader({
   toggleCategory,
   open,
 }: Props): ReactElement {
-  const hasRange = filters.range !== 'all';
   return (
     <View>
       <View style={styles.top}>
@@ -44,8 +46,8 @@ export function BrowseHeader({
         <IconButton
           icon="tune-variant"
           label={t('browse.filters')}
-          color={hasRange ? 'ink' : 'text'}
-          fill={hasRange ? 'accent' : 'raised'}
+          color={isFiltered(filters) ? 'ink' : 'text'}
+          fill={isFiltered(filters) ? 'accent' : 'raised'}
           onPress={() => open('FilterSheet')}
         />
       </View>
@@ -54,7 +56,7 @@ export function BrowseHeader({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {hasRange && (
+        {filters.range !== 'all' && (
           <Chip
             role="checkbox"
             icon="close"
@@ -84,7 +86,7 @@ export function BrowseHeader({
 
 /** Says why the header's choices give no events, and offers to change the one at fault. */
 export function NoEvents({ filters, changeFilters, open }: Props): ReactElement {
-  return filters.range === 'all' && filters.categories.length === 0 ? (
+  return !isFiltered(filters) ? (
     <Message
       icon="ticket-outline"
       title={t('browse.empty')}

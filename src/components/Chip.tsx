@@ -10,9 +10,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type Choice = { selected: boolean; onPress: () => void };
-type Props = Choice & { label: string; role: 'checkbox' | 'radio'; icon?: IconName; fill?: string };
+type Props = Choice & {
+  label: string;
+  role: 'checkbox' | 'radio';
+  icon?: IconName;
+  fill?: string;
+  /** Takes a share of the spare width in its row. */
+  grows?: boolean;
+};
 
-export function Chip({ label, role, icon, fill, selected, onPress }: Props): ReactElement {
+export function Chip({ label, role, icon, fill, grows, selected, onPress }: Props): ReactElement {
   const colors = useColors();
   const ink = selected ? 'ink' : 'text';
   return (
@@ -21,7 +28,11 @@ export function Chip({ label, role, icon, fill, selected, onPress }: Props): Rea
       aria-label={label}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: selected ? (fill ?? colors.accent) : colors.raised }]}
+      style={[
+        styles.chip,
+        grows && styles.grows,
+        { backgroundColor: selected ? (fill ?? colors.accent) : colors.raised },
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant="label" color={ink} style={styles.label}>
@@ -54,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
+  grows: { flexGrow: 1, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
 });

@@ -18,7 +18,7 @@ export function Notices(): ReactElement | null {
   // Timed here and not by the Snackbar, because Undo must end when a held unsave expects it to.
   useEffect(() => {
     if (!notice) return;
-    const timer = setTimeout(() => dispatch(noticeDismissed(notice.id)), NOTICE_MS);
+    const timer = setTimeout(() => dispatch(noticeDismissed()), NOTICE_MS);
     return () => clearTimeout(timer);
   }, [dispatch, notice]);
 
@@ -29,7 +29,7 @@ export function Notices(): ReactElement | null {
       key={id}
       visible
       duration={Infinity}
-      onDismiss={() => dispatch(noticeDismissed(id))}
+      onDismiss={() => dispatch(noticeDismissed())}
       action={
         unsaved && {
           label: t('common.undo'),

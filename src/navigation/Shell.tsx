@@ -6,7 +6,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '../components/Banner';
 import { selectIsOffline } from '../reducers/connection/slice';
 import { favoritesApi } from '../reducers/favorites/endpoints';
-import { useAppSelector } from '../reducers/hooks';
+import { useAppDispatch, useAppSelector } from '../reducers/hooks';
+import { noticeDismissed } from '../reducers/notice/slice';
 import { selectIntent, selectIsSignedIn } from '../reducers/session/slice';
 import { useScheme } from '../theme/colors';
 import { navigationThemes } from '../theme/libraryThemes';
@@ -23,6 +24,7 @@ const documentTitle = {
 
 /** What surrounds every screen: the Offline banner, notices, and the way to Sign In. */
 export function Shell(): ReactElement {
+  const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const isOffline = useAppSelector(selectIsOffline);
   const intent = useAppSelector(selectIntent);
@@ -45,6 +47,8 @@ export function Shell(): ReactElement {
         linking={linking}
         documentTitle={documentTitle}
         onReady={openSignInIfAsked}
+        // A notice belongs to the screen that it came from, not to a form that opens over it.
+        onStateChange={(state) => state?.index && dispatch(noticeDismissed())}
       >
         <RootStack />
       </NavigationContainer>

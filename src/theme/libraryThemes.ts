@@ -12,8 +12,6 @@ function paperTheme(scheme: Scheme): MD3Theme {
     colors: {
       ...base.colors,
       primary: colors.accentText,
-      secondaryContainer: colors.accent,
-      onSecondaryContainer: colors.ink,
       background: colors.ground,
       surface: colors.surface,
       onSurface: colors.text,

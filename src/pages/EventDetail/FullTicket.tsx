@@ -52,12 +52,12 @@ export function FullTicket({ event, saves, isOnNow }: Props): ReactElement {
         style={[styles.poster, { backgroundColor: colors.raised }]}
       >
         <Image source={cardCopy} blurRadius={24} style={styles.blur} />
-        <Image source={cardCopy} resizeMode="contain" style={StyleSheet.absoluteFill} />
+        <Image source={cardCopy} resizeMode="contain" style={styles.whole} />
         {whole && (
           <Image
             source={{ uri: onServer(whole.poster_url) }}
             resizeMode="contain"
-            style={StyleSheet.absoluteFill}
+            style={styles.whole}
           />
         )}
       </View>
@@ -87,6 +87,8 @@ const styles = StyleSheet.create({
   ticket: { borderRadius: radius.ticket, overflow: 'hidden' },
   poster: { aspectRatio: 1, overflow: 'hidden' },
   blur: { position: 'absolute', inset: -space.xxl, opacity: 0.6 },
+  // Clear of the ticket's corners and notches.
+  whole: { position: 'absolute', inset: space.md },
   stub: { gap: space.md, padding: space.lg },
   tags: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fact: { flexDirection: 'row', gap: space.md },

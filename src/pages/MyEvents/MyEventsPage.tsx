@@ -1,12 +1,12 @@
 import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { organizerTabs } from '../../../contract/types';
+import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { MembersOnly } from '../../components/MembersOnly';
 import type { PageProps } from '../../navigation/routes';
 import { useProfile } from '../../reducers/session/useProfile';
-import { space, TOUCH_TARGET, typography } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { t } from '../../utils/i18n/t';
 import { OwnEvents } from './OwnEvents';
 
@@ -31,24 +31,29 @@ export function MyEventsPage({ route, navigation }: PageProps<'MyEvents'>): Reac
   if (!session.profile) return <MembersOnly {...session} />;
   return (
     <>
-      <SegmentedButtons
-        value={tab}
-        onValueChange={(next) => navigation.setParams({ tab: next })}
-        style={styles.tabs}
-        buttons={organizerTabs.map((name) => ({
-          value: name,
-          label: t(`myEvents.tab.${name}`),
-          style: styles.tab,
-          labelStyle: styles.label,
-        }))}
-      />
+      <View role="radiogroup" style={styles.tabs}>
+        {organizerTabs.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`myEvents.tab.${name}`)}
+            selected={name === tab}
+            onPress={() => navigation.setParams({ tab: name })}
+            grows
+          />
+        ))}
+      </View>
       <OwnEvents key={tab} tab={tab} timezone={session.profile.organizer?.city.timezone} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: space.lg, marginVertical: space.sm },
-  tab: { flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: 0 },
-  label: { ...typography.label, marginHorizontal: -space.sm, lineHeight: TOUCH_TARGET - 18 },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    marginHorizontal: space.lg,
+    marginVertical: space.sm,
+  },
 });

@@ -17,9 +17,7 @@ export const noticeSlice = createSlice({
       }),
       reducer: (_state, { payload }: PayloadAction<Notice>) => ({ current: payload }),
     },
-    noticeDismissed(state, { payload: id }: PayloadAction<string>) {
-      if (state.current?.id === id) state.current = null;
-    },
+    noticeDismissed: () => ({ current: null }),
   },
   extraReducers: (builder) => builder.addMatcher(memberChanged, () => ({ current: null })),
   selectors: { selectNotice: (state) => state.current },
