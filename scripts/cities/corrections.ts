@@ -15,8 +15,10 @@ export type Addition = { name: string; country: CountryCode; lat: number; lng: n
 export const additions: Addition[] = [
   { name: 'Borča', country: 'RS', lat: 44.87, lng: 20.47 },
   { name: 'Guča', country: 'RS', lat: 43.78, lng: 20.23 },
+  { name: 'Istočno Sarajevo', country: 'BA', lat: 43.82, lng: 18.36 },
   { name: 'Jahorina', country: 'BA', lat: 43.74, lng: 18.57 },
   { name: 'Kaluđerica', country: 'RS', lat: 44.75, lng: 20.55 },
+  { name: 'Kaštela', country: 'HR', lat: 43.55, lng: 16.37 },
   { name: 'Kopaonik', country: 'RS', lat: 43.29, lng: 20.81 },
   { name: 'Palić', country: 'RS', lat: 46.1, lng: 19.76 },
   { name: 'Sremska Kamenica', country: 'RS', lat: 45.22, lng: 19.84 },
@@ -49,6 +51,9 @@ export const districts: Record<string, string[]> = {
     'Zvezdara',
   ],
   Dubrovnik: ['Mokošica', 'Nova Mokošica'],
+  Kaštela: ['Gomilica', 'Kambelovac', 'Lukšić', 'Novi', 'Stari', 'Sućurac', 'Štafilić'].map(
+    (name) => `Kaštel ${name}`,
+  ),
   Niš: ['Niška Banja'],
   Novalja: ['Zrće'],
   'Novi Sad': ['Petrovaradin', 'Sremska Kamenica'],

@@ -28,6 +28,8 @@ test.each([
   ['Trg pobjede 1 Slavonski Brod', 'slavonski-brod-hr'],
   ['Obala 3, Biograd', 'biograd-na-moru-hr'],
   ['Trg slobode 1, Guča', 'guca-rs'],
+  ['Brce 1, Kaštel Stari', 'kastela-hr'],
+  ['Trg 1, Istočno Sarajevo', 'istocno-sarajevo-ba'],
   ['Zrće', 'novalja-hr'],
   ['Trg 1, Požega, Srbija', 'pozega-rs'],
   ['Trg 1, Požega', 'pozega-hr pozega-rs'],

@@ -11,8 +11,8 @@ import { spend } from '../quotas';
 import { imageUrl } from './imageUrls';
 import { makeCopies } from './resize';
 
-/** Decoding is what takes memory, so uploads queue for it. */
-const DECODES_AT_ONCE = 2;
+/** A progressive image is decoded whole, which can take 400 MB, so uploads queue for it. */
+const DECODES_AT_ONCE = 1;
 
 async function readFile(request: FastifyRequest): Promise<Buffer> {
   try {
