@@ -56,7 +56,8 @@ export type EventCheck = {
 export const latestStart = (now: number): number =>
   moment.utc(now).add(limits.startYearsAhead, 'years').valueOf();
 
-const instant = (value: unknown): number => (typeof value === 'string' ? Date.parse(value) : NaN);
+const instant = (value: unknown): number =>
+  typeof value === 'string' ? Date.parse(value.trim()) : NaN;
 
 function timeProblems(input: EventInput, { as, now, publishedStart }: EventCheck): FieldErrors {
   const start = instant(input.starts_at);

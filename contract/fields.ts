@@ -64,7 +64,8 @@ export function oneOf<Value extends string>(values: readonly Value[]): OptionalF
   ) as OptionalField<Value>;
 }
 
-export const time = (): OptionalField<string> => text().test(rule('not_time', isIsoTime));
+export const time = (): OptionalField<string> =>
+  text((typed) => typed.trim()).test(rule('not_time', isIsoTime));
 
 /** People type "entrio.hr/…" or "Https://…"; both mean an https link. */
 function withHttps(typed: string): string {

@@ -21,6 +21,8 @@ test.each([
   [{ starts_at: '2027-02-30T20:00Z' }, { starts_at: 'not_time' }],
   [{ starts_at: '2027-06-01T20:00' }, { starts_at: 'not_time' }],
   [{ starts_at: inHours(24 * 735) }, { starts_at: 'too_far_ahead' }],
+  [{ starts_at: ` ${inHours(24 * 735)}\n` }, { starts_at: 'too_far_ahead' }],
+  [{ starts_at: `\u0001${inHours(24 * 735)}` }, { starts_at: 'not_time' }],
   [{ ticket_url: 'javascript:alert(1)' }, { ticket_url: 'not_https' }],
   [{ ticket_url: 'http://entrio.hr' }, { ticket_url: 'not_https' }],
   [{ ticket_url: 'https://entrio.hr@evil.example' }, { ticket_url: 'not_https' }],

@@ -1,3 +1,4 @@
+import type { TagDescription } from '@reduxjs/toolkit/query';
 import type { OrganizerInput } from '../../../contract/accountRules';
 import type { EventInput } from '../../../contract/eventRules';
 import { limits, MINUTE_MS } from '../../../contract/limits';
@@ -14,7 +15,11 @@ import { api, followCursors } from '../api';
 
 const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
-const afterEventChange = (id: string) => ['Lists', 'OwnEvents', { type: 'Event', id }] as const;
+const afterEventChange = (id: string): TagDescription<'Lists' | 'OwnEvents' | 'Event'>[] => [
+  'Lists',
+  'OwnEvents',
+  { type: 'Event', id },
+];
 
 export const organizerApi = api.injectEndpoints({
   endpoints: (build) => ({
