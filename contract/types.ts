@@ -13,6 +13,8 @@ export type Category = (typeof categories)[number];
 export const dateRanges = ['today', 'weekend', 'next7', 'all'] as const;
 export type DateRange = (typeof dateRanges)[number];
 
+export type Filters = { categories: Category[]; range: DateRange };
+
 export const eventSorts = ['date', 'hot'] as const;
 export type EventSort = (typeof eventSorts)[number];
 

@@ -1,11 +1,11 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { rangeSpan } from '../../contract/days';
 import { limits } from '../../contract/limits';
-import type { Category, City, DateRange, OrganizerTab } from '../../contract/types';
+import type { City, Filters, OrganizerTab } from '../../contract/types';
 import { pageOf, readCursor, type PageRequest } from '../http/paging';
 import { cardJson, eventJson } from './json';
 
-export type EventFilter = { city: City; categories: Category[]; range: DateRange };
+export type EventFilter = Filters & { city: City };
 
 const at = (time: number | string): Sql => sql`${new Date(time).toISOString()}::timestamptz`;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { categories, type Category, type DateRange } from '../../contract/types';
+import { categories, type Category, type Filters } from '../../contract/types';
 import { space } from '../theme/tokens';
 import { t } from '../utils/i18n/t';
 import { CategoryChip, Chip } from './Chip';
@@ -9,8 +9,6 @@ import { IconButton } from './IconButton';
 import { Message } from './Message';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-type Filters = { categories: Category[]; range: DateRange };
 
 type Props = {
   city: { label: string };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { categories, dateRanges } from '../../../contract/types';
+import { categories, dateRanges, type Filters } from '../../../contract/types';
 import { Button } from '../../components/Button';
 import { ButtonBar } from '../../components/ButtonBar';
 import { CategoryChip, Chip } from '../../components/Chip';
@@ -9,7 +9,7 @@ import { Footer } from '../../components/Footer';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import type { PageProps } from '../../navigation/routes';
-import { noFilters, withCategoryToggled, type Filters } from '../../reducers/browse/slice';
+import { noFilters, withCategoryToggled } from '../../reducers/browse/slice';
 import { useBrowse } from '../../reducers/browse/useBrowse';
 import { useColors } from '../../theme/colors';
 import { radius, space } from '../../theme/tokens';

@@ -4,13 +4,12 @@ import {
   type Category,
   type City,
   type CountryCode,
-  type DateRange,
+  type Filters,
 } from '../../../contract/types';
 import { deviceCountry } from '../../utils/device/locale';
 import { signedOut } from '../session/actions';
 
 export type ChosenCity = Pick<City, 'id' | 'label' | 'timezone'>;
-export type Filters = { categories: Category[]; range: DateRange };
 export type BrowseState = { city: ChosenCity | null; filters: Filters; skippedIds: string[] };
 
 export const noFilters: Filters = { categories: [], range: 'all' };

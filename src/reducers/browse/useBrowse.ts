@@ -1,4 +1,4 @@
-import type { Category } from '../../../contract/types';
+import type { Category, Filters } from '../../../contract/types';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import {
   filtersApplied,
@@ -6,7 +6,6 @@ import {
   selectFilters,
   withCategoryToggled,
   type ChosenCity,
-  type Filters,
 } from './slice';
 
 export type Browse = {

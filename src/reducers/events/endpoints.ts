@@ -3,12 +3,12 @@ import type {
   CityEvent,
   EventCard,
   EventSort,
+  Filters,
   Page,
   PublicEvent,
 } from '../../../contract/types';
 import { toFailure } from '../../utils/http/failure';
 import { api, followCursors } from '../api';
-import type { Filters } from '../browse/slice';
 
 export type ListArgs = Filters & { city: string; sort: EventSort };
 
